@@ -1,0 +1,3 @@
+import type { DeviceLocale } from '../lib/device-locale';
+
+export type LocaleService = { getLocale(): DeviceLocale };

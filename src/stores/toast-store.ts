@@ -1,0 +1,54 @@
+import { createContext } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
+import { useRequiredContext } from './required-context';
+
+export type ToastRequest = {
+  message: string;
+  tone?: 'success' | 'error';
+  action?: { label: string; onPress(): void };
+};
+
+export type Toast = ToastRequest & { id: number };
+
+type ToastState = {
+  toast: Toast | null;
+  /** Replaces the current toast. */
+  showToast(request: ToastRequest): void;
+  /** Does nothing when a later toast has replaced the one with this `id`. */
+  dismissToast(id: number): void;
+};
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  let lastId = 0;
+  return createStore<ToastState>((set, get) => ({
+    toast: null,
+    showToast(request) {
+      lastId += 1;
+      set({ toast: { ...request, id: lastId } });
+    },
+    dismissToast(id) {
+      if (get().toast?.id === id) set({ toast: null });
+    },
+  }));
+}
+
+export const ToastStoreContext = createContext<ToastStore | null>(null);
+
+function useToastState<Value>(selector: (state: ToastState) => Value): Value {
+  const store = useRequiredContext(ToastStoreContext, 'ToastStoreContext');
+  return useStore(store, selector);
+}
+
+export function useToast(): Toast | null {
+  return useToastState((state) => state.toast);
+}
+
+export function useShowToast(): ToastState['showToast'] {
+  return useToastState((state) => state.showToast);
+}
+
+export function useDismissToast(): ToastState['dismissToast'] {
+  return useToastState((state) => state.dismissToast);
+}
