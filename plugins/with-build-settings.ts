@@ -1,0 +1,29 @@
+import {
+  type ConfigPlugin,
+  IOSConfig,
+  withXcodeProject,
+} from 'expo/config-plugins';
+
+/**
+ * Defines project-level build settings, which every target inherits. Xcode expands them in
+ * the widget extension's Info.plist and in the app's entitlements.
+ */
+const withBuildSettings: ConfigPlugin<{ appGroup: string }> = (
+  config,
+  { appGroup },
+) =>
+  withXcodeProject(config, (modConfig) => {
+    const project = modConfig.modResults;
+    const configurations = IOSConfig.XcodeUtils.getBuildConfigurationsForListId(
+      project,
+      project.getFirstProject().firstProject.buildConfigurationList,
+    );
+    for (const [, { name, buildSettings }] of configurations) {
+      buildSettings.DUELINE_APP_GROUP = `"${appGroup}"`;
+      buildSettings.DUELINE_ICLOUD_ENVIRONMENT =
+        name === 'Release' ? 'Production' : 'Development';
+    }
+    return modConfig;
+  });
+
+export default withBuildSettings;
