@@ -1,6 +1,48 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+/** Packages that ship ES modules or uncompiled source. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@exodus/bytes',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/src'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
 /** @type {import('jest').Config} */
 module.exports = {
-  preset: 'jest-expo/ios',
-  roots: ['<rootDir>/src'],
-  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  // The first render in a file compiles every route.
+  testTimeout: 120_000,
+  projects: [
+    {
+      // *.test.ts: rules, SQL and sync. These run without React Native and start at once.
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['**/__tests__/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    },
+    {
+      // *.test.tsx: components and routes.
+      ...sharedConfig,
+      displayName: 'app',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/__tests__/**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver',
+      transform: { '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'] },
+      setupFilesAfterEnv: [
+        '<rootDir>/src/__tests__/support/setup-app-tests.ts',
+      ],
+    },
+  ],
 };
