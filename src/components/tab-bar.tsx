@@ -1,0 +1,103 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, shadows, sizes, spacing } from '../theme';
+import { useTabBarOffset } from './content-insets';
+import { Text } from './text';
+import { Touchable } from './touchable';
+import { useTheme } from './use-theme';
+
+/** The floating pill. Each tab supplies `title` and `tabBarIcon` in its options. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+}: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
+  const bottom = useTabBarOffset();
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, { backgroundColor: colors.hero }]}
+      >
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          const title = options?.title ?? route.name;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'onHero' : 'onHeroSecondary';
+
+          function selectTab(): void {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isSelected && !event.defaultPrevented) {
+              navigation.navigate(route.name, route.params);
+            }
+          }
+
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
+              onPress={selectTab}
+              style={[
+                styles.tab,
+                isSelected && { backgroundColor: colors.heroHighlight },
+              ]}
+            >
+              <View aria-hidden>
+                {options?.tabBarIcon?.({
+                  focused: isSelected,
+                  color: colors[color],
+                  size: sizes.icon,
+                })}
+              </View>
+              <Text
+                variant="micro"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: 460,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    padding: 6,
+    borderRadius: radii.full,
+    boxShadow: shadows.floating,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radii.full,
+  },
+});
