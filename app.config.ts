@@ -31,9 +31,6 @@ const config: ExpoConfig = {
       'com.apple.developer.icloud-container-identifiers': [
         identifiers.iCloudContainer,
       ],
-      // plugins/with-build-settings.ts defines this for each build configuration.
-      'com.apple.developer.icloud-container-environment':
-        '$(DUELINE_ICLOUD_ENVIRONMENT)',
     },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -71,8 +68,9 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/with-build-settings.ts', { appGroup: identifiers.appGroup }],
-    './plugins/with-local-notifications-only.ts',
+    './plugins/with-entitlement-fixes.ts',
     './plugins/with-widget-fonts.ts',
+    './plugins/with-app-shortcuts.ts',
     '@bacons/apple-targets',
   ],
 };
