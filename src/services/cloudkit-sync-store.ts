@@ -1,7 +1,12 @@
 import { requireNativeModule } from 'expo';
 import { z } from 'zod';
 import { RECORD_TYPES } from '../lib/records';
-import type { SyncOutcome, SyncRecord, SyncStore } from './sync-store';
+import type {
+  PushItemResult,
+  SyncOutcome,
+  SyncRecord,
+  SyncStore,
+} from './sync-store';
 
 /** modules/cloudkit-sync/ios/CloudKitSyncModule.swift. Each function resolves with an outcome as JSON text. */
 type CloudKitSyncModule = {
@@ -11,7 +16,7 @@ type CloudKitSyncModule = {
   deleteZone(): Promise<string>;
 };
 
-/** Longer than the native request timeouts: CloudKit's account calls accept none of their own. */
+/** Bounds a whole call. The native timeouts bound each database request, but no account request. */
 export const NATIVE_CALL_TIMEOUT_MS = 120_000;
 
 const failureSchema = z.discriminatedUnion('reason', [
@@ -46,21 +51,25 @@ const recordSchema = recordKeySchema.extend({
 
 const accountSchema = z.object({ accountId: z.string().min(1) });
 
-const pushResultsSchema = z.object({
-  results: z.array(
-    z.discriminatedUnion('status', [
-      recordKeySchema.extend({ status: z.literal('saved') }),
-      recordKeySchema.extend({
-        status: z.literal('superseded'),
-        serverRecord: recordSchema,
-      }),
-      recordKeySchema.extend({
-        status: z.literal('failed'),
-        failure: failureSchema,
-      }),
-    ]),
-  ),
-});
+const pushResultSchema = z.union([
+  recordKeySchema.extend({ status: z.literal('saved') }),
+  recordKeySchema.extend({
+    status: z.literal('superseded'),
+    serverRecord: recordSchema,
+  }),
+  recordKeySchema.extend({
+    status: z.literal('failed'),
+    failure: failureSchema,
+  }),
+  // A malformed result fails its own record and not the batch.
+  recordKeySchema.transform((key): PushItemResult => ({
+    ...key,
+    status: 'failed',
+    failure: { reason: 'unexpected', message: 'The push result is malformed.' },
+  })),
+]);
+
+const pushResultsSchema = z.object({ results: z.array(pushResultSchema) });
 
 const pulledPageSchema = z.object({
   records: z.array(z.unknown()).transform(filterValidRecords),
