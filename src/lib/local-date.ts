@@ -18,6 +18,8 @@ export type CalendarMonth = {
 };
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const EPOCH_MONTH_NUMBER = 1970 * 12;
+const AVERAGE_MONTH_LENGTH = 365.2425 / 12;
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const DAY_SUFFIXES = Array.from({ length: 31 }, (_, index) =>
   String(index + 1).padStart(2, '0'),
@@ -83,9 +85,13 @@ export function toDayNumber(date: LocalDate): number {
 }
 
 export function fromDayNumber(dayNumber: number): LocalDate {
-  const instant = new Date(dayNumber * MILLISECONDS_PER_DAY);
-  const monthNumber = instant.getUTCFullYear() * 12 + instant.getUTCMonth();
-  return getDateInMonth(monthNumber, instant.getUTCDate());
+  // The 3-day margin makes the estimate the right month or the one after it.
+  const monthNumber =
+    EPOCH_MONTH_NUMBER + Math.floor((dayNumber + 3) / AVERAGE_MONTH_LENGTH);
+  let month = getCalendarMonth(monthNumber);
+  if (dayNumber < month.firstDayNumber)
+    month = getCalendarMonth(monthNumber - 1);
+  return month.dates[dayNumber - month.firstDayNumber]!;
 }
 
 /** 0 is Sunday. */

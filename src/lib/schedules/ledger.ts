@@ -1,0 +1,207 @@
+import { sumNumbers } from '../arrays';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  type LocalDate,
+} from '../local-date';
+import {
+  type Draft,
+  LOWEST_TIMESTAMP,
+  type OccurrenceOverride,
+  type Schedule,
+  type Term,
+  type Transaction,
+} from '../records';
+import {
+  addIndexes,
+  getLastIndex,
+  hasIndex,
+  type IndexRanges,
+  invertRanges,
+} from './index-ranges';
+import { EMPTY_PAYMENT_SUMMARY, type PaymentSummary } from './payment-summary';
+import {
+  buildSeries,
+  countSeriesDatesBefore,
+  findSeriesIndex,
+  getSeriesDate,
+  type Series,
+} from './series';
+import { getTermAt } from './terms';
+
+/** A schedule with the state of each occurrence, by series index. It does not depend on today. */
+export type Ledger = {
+  schedule: Schedule;
+  overrides: readonly OccurrenceOverride[];
+  payments: PaymentSummary;
+  series: Series;
+  paidIndexes: IndexRanges;
+  /** Excludes paid indexes: paid wins over skipped. */
+  skippedIndexes: IndexRanges;
+  /** Empty when the schedule is archived or paid off. */
+  unpaidIndexes: IndexRanges;
+  amountByIndex: ReadonlyMap<number, number>;
+  movedDateByIndex: ReadonlyMap<number, LocalDate>;
+  /** The occurrence that each orphaned payment settles, by the payment's `occurrenceDate`. */
+  indexByOrphanDate: ReadonlyMap<LocalDate, number>;
+  /** The average of the last three payments, when the amount varies. */
+  estimatedAmountMinor: number | null;
+};
+
+function shiftByIntervals(
+  date: LocalDate,
+  term: Term,
+  sign: 1 | -1,
+): LocalDate {
+  const count = term.intervalCount * sign;
+  switch (term.intervalUnit) {
+    case 'day':
+      return addDays(date, count);
+    case 'week':
+      return addDays(date, count * 7);
+    case 'month':
+      return addMonths(date, count);
+    case 'year':
+      return addMonths(date, count * 12);
+  }
+}
+
+/** The nearest index less than one interval from `date` that `isAvailable` accepts. A tie goes to the earlier. */
+export function findNearestIndex(
+  schedule: Draft<Schedule>,
+  series: Series,
+  date: LocalDate,
+  isAvailable: (index: number) => boolean,
+): number | null {
+  const term = getTermAt(schedule, date);
+  const from = addDays(shiftByIntervals(date, term, -1), 1);
+  const start = countSeriesDatesBefore(series, from);
+  const end = countSeriesDatesBefore(series, shiftByIntervals(date, term, 1));
+
+  let nearestIndex: number | null = null;
+  let nearestDistance = Infinity;
+  for (let index = start; index < end; index += 1) {
+    const distance = Math.abs(
+      countDaysBetween(date, getSeriesDate(series, index)),
+    );
+    if (distance < nearestDistance && isAvailable(index)) {
+      nearestIndex = index;
+      nearestDistance = distance;
+    }
+  }
+  return nearestIndex;
+}
+
+function matchOrphanDates(
+  schedule: Schedule,
+  series: Series,
+  payments: PaymentSummary,
+): Map<LocalDate, number> {
+  const indexByOrphanDate = new Map<LocalDate, number>();
+  const matchedIndexes = new Set<number>();
+  const isUnpaid = (index: number): boolean =>
+    !matchedIndexes.has(index) && !hasIndex(payments.paidIndexes, index);
+
+  for (const date of payments.orphanDates) {
+    const index = findNearestIndex(schedule, series, date, isUnpaid);
+    if (index === null) continue;
+    indexByOrphanDate.set(date, index);
+    matchedIndexes.add(index);
+  }
+  return indexByOrphanDate;
+}
+
+function estimateAmount(
+  schedule: Schedule,
+  { recentPayments }: PaymentSummary,
+): number | null {
+  if (!schedule.isAmountEstimated || recentPayments.length === 0) return null;
+  const amounts = recentPayments.map(({ amountMinor }) => amountMinor);
+  return Math.round(sumNumbers(amounts) / amounts.length);
+}
+
+export function buildLedger(
+  schedule: Schedule,
+  overrides: readonly OccurrenceOverride[],
+  payments: PaymentSummary,
+): Ledger {
+  const series = buildSeries(schedule);
+  const indexByOrphanDate = matchOrphanDates(schedule, series, payments);
+  const paidIndexes = addIndexes(
+    payments.paidIndexes,
+    indexByOrphanDate.values(),
+  );
+
+  const skips: number[] = [];
+  const amountByIndex = new Map<number, number>();
+  const movedDateByIndex = new Map<number, LocalDate>();
+  for (const override of overrides) {
+    const index = findSeriesIndex(series, override.occurrenceDate);
+    if (index === null) continue;
+    if (override.action === 'skip' && !hasIndex(paidIndexes, index)) {
+      skips.push(index);
+    }
+    if (override.amountMinor) amountByIndex.set(index, override.amountMinor);
+    if (override.movedToDate) movedDateByIndex.set(index, override.movedToDate);
+  }
+
+  const cancelledIndexes = (schedule.installmentAmountsMinor ?? []).flatMap(
+    (amountMinor, index) => (amountMinor === 0 ? [index] : []),
+  );
+  const closedIndexes = addIndexes(paidIndexes, [
+    ...skips,
+    ...cancelledIndexes,
+  ]);
+  const hasEnded = schedule.status === 'archived' || payments.isPaidOff;
+
+  return {
+    schedule,
+    overrides,
+    payments,
+    series,
+    paidIndexes,
+    skippedIndexes: addIndexes([], skips),
+    unpaidIndexes: hasEnded ? [] : invertRanges(closedIndexes, series.length),
+    amountByIndex,
+    movedDateByIndex,
+    indexByOrphanDate,
+    estimatedAmountMinor: estimateAmount(schedule, payments),
+  };
+}
+
+/** The ledger of a schedule that is not saved yet, for previews. */
+export function buildDraftLedger(draft: Draft<Schedule>): Ledger {
+  const schedule = { ...draft, updatedAt: LOWEST_TIMESTAMP };
+  return buildLedger(schedule, [], EMPTY_PAYMENT_SUMMARY);
+}
+
+/** The index of the last paid or skipped occurrence; -1 when there is none. */
+export function getLastSettledIndex(ledger: Ledger): number {
+  return Math.max(
+    getLastIndex(ledger.paidIndexes),
+    getLastIndex(ledger.skippedIndexes),
+  );
+}
+
+/** The `occurrenceDate` of the last paid or skipped occurrence. Dates up to it can no longer change. */
+export function getLastSettledDate(ledger: Ledger): LocalDate | null {
+  const index = getLastSettledIndex(ledger);
+  return index === -1 ? null : getSeriesDate(ledger.series, index);
+}
+
+/** The payment that settles each index. A down payment, a payoff and an unmatched orphan settle none. */
+export function mapPaymentsByIndex(
+  ledger: Ledger,
+  payments: readonly Transaction[],
+): Map<number, Transaction> {
+  const paymentByIndex = new Map<number, Transaction>();
+  for (const payment of payments) {
+    if (payment.occurrenceDate === null) continue;
+    const index =
+      ledger.indexByOrphanDate.get(payment.occurrenceDate) ??
+      findSeriesIndex(ledger.series, payment.occurrenceDate);
+    if (index !== null) paymentByIndex.set(index, payment);
+  }
+  return paymentByIndex;
+}

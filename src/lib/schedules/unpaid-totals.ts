@@ -1,0 +1,96 @@
+import { sumNumbers } from '../arrays';
+import { addDays, type DateRange, type LocalDate } from '../local-date';
+import {
+  clipRanges,
+  countIndexes,
+  hasIndex,
+  type IndexRanges,
+} from './index-ranges';
+import type { Ledger } from './ledger';
+import {
+  getOccurrenceAt,
+  getScheduledAmount,
+  getScheduledValues,
+  MAX_WEEKEND_SHIFT_DAYS,
+} from './occurrences';
+import { countSeriesDatesBefore } from './series';
+
+export type UnpaidTotal = { count: number; amountMinor: number };
+
+/** Multiplies instead of iterating, so ten years of daily occurrences cost as much as one. */
+function sumScheduledAmounts(ledger: Ledger, indexes: IndexRanges): number {
+  const { installmentAmountsMinor } = ledger.schedule;
+  if (installmentAmountsMinor) {
+    return sumNumbers(
+      indexes.flatMap(([start, end]) =>
+        installmentAmountsMinor.slice(start, end),
+      ),
+    );
+  }
+  return sumNumbers(
+    ledger.series.segments.map(
+      ({ term, startIndex, endIndex }) =>
+        countIndexes(clipRanges(indexes, startIndex, endIndex)) *
+        getScheduledAmount(ledger, term, startIndex),
+    ),
+  );
+}
+
+/** The number of occurrences whose weekend-shifted date is before `date`, ignoring moves. */
+function countScheduledBefore(ledger: Ledger, date: LocalDate): number {
+  const { series } = ledger;
+  let count = countSeriesDatesBefore(
+    series,
+    addDays(date, -MAX_WEEKEND_SHIFT_DAYS),
+  );
+  while (
+    count < series.length &&
+    getScheduledValues(ledger, count).date < date
+  ) {
+    count += 1;
+  }
+  return count;
+}
+
+/** The unpaid occurrences shown before `date`, without listing them. With today as `date`, the overdue ones. */
+export function sumUnpaidBefore(ledger: Ledger, date: LocalDate): UnpaidTotal {
+  const { unpaidIndexes, amountByIndex, movedDateByIndex } = ledger;
+  if (unpaidIndexes.length === 0) return { count: 0, amountMinor: 0 };
+
+  const endIndex = countScheduledBefore(ledger, date);
+  const indexes = clipRanges(unpaidIndexes, 0, endIndex);
+  let count = countIndexes(indexes);
+  let amountMinor = count === 0 ? 0 : sumScheduledAmounts(ledger, indexes);
+
+  // Replace the scheduled values of each overridden occurrence with its own.
+  const overriddenIndexes = new Set([
+    ...amountByIndex.keys(),
+    ...movedDateByIndex.keys(),
+  ]);
+  for (const index of overriddenIndexes) {
+    if (!hasIndex(unpaidIndexes, index)) continue;
+    if (index < endIndex) {
+      count -= 1;
+      amountMinor -= getScheduledValues(ledger, index).amountMinor;
+    }
+    const occurrence = getOccurrenceAt(ledger, index, date)!;
+    if (occurrence.date < date) {
+      count += 1;
+      amountMinor += occurrence.amountMinor;
+    }
+  }
+  return { count, amountMinor };
+}
+
+/** The unpaid occurrences shown within `range`. Unlike a listing, it runs past the five-year projection. */
+export function sumUnpaidInRange(
+  ledger: Ledger,
+  range: DateRange,
+): UnpaidTotal {
+  const throughEnd = sumUnpaidBefore(ledger, addDays(range.to, 1));
+  const beforeStart = sumUnpaidBefore(ledger, range.from);
+  return {
+    count: throughEnd.count - beforeStart.count,
+    amountMinor: throughEnd.amountMinor - beforeStart.amountMinor,
+  };
+}
