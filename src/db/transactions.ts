@@ -1,0 +1,117 @@
+import type { DateRange } from '../lib/local-date';
+import type { Draft, Schedule, Transaction } from '../lib/records';
+import type { ChangeSet } from './changes';
+import type { Database } from './database';
+import type { SqlExecutor } from './sql';
+import { selectRecords } from './tables';
+
+export type TransactionEdit = Partial<
+  Pick<
+    Transaction,
+    | 'name'
+    | 'kind'
+    | 'amountMinor'
+    | 'currency'
+    | 'categoryId'
+    | 'date'
+    | 'note'
+  >
+>;
+
+export type TransactionDetail = {
+  transaction: Transaction;
+  /** Null when the transaction has no schedule, or its schedule was deleted. */
+  schedule: Schedule | null;
+};
+
+export async function selectTransaction(
+  sql: SqlExecutor,
+  id: string,
+): Promise<Transaction | null> {
+  const source = 'visible_transactions WHERE id = ?';
+  return (await selectRecords(sql, 'transaction', source, [id]))[0] ?? null;
+}
+
+export async function requireTransaction(
+  sql: SqlExecutor,
+  id: string,
+): Promise<Transaction> {
+  const transaction = await selectTransaction(sql, id);
+  if (!transaction) throw new Error(`No transaction has id "${id}"`);
+  return transaction;
+}
+
+/** Earliest first. */
+export function selectTransactionsInRange(
+  sql: SqlExecutor,
+  { from, to }: DateRange,
+): Promise<Transaction[]> {
+  return selectRecords(
+    sql,
+    'transaction',
+    'visible_transactions WHERE date BETWEEN ? AND ? ORDER BY date, id',
+    [from, to],
+  );
+}
+
+/** A schedule's payments by `occurrenceDate`, after any down payment or payoff. */
+export function selectPayments(
+  sql: SqlExecutor,
+  scheduleId: string,
+): Promise<Transaction[]> {
+  return selectRecords(
+    sql,
+    'transaction',
+    // The unary plus keeps SQLite from choosing the date index, which would scan every transaction.
+    'transactions WHERE scheduleId = ? AND +isIgnored = 0 ORDER BY occurrenceDate',
+    [scheduleId],
+  );
+}
+
+export function readTransactionDetail(
+  database: Database,
+  id: string,
+): Promise<TransactionDetail | null> {
+  return database.read(async (session) => {
+    const transaction = await selectTransaction(session, id);
+    if (!transaction) return null;
+    const ledger = transaction.scheduleId
+      ? await session.findLedger(transaction.scheduleId)
+      : null;
+    return { transaction, schedule: ledger?.schedule ?? null };
+  });
+}
+
+export function createTransaction(
+  database: Database,
+  draft: Draft<Transaction>,
+): Promise<ChangeSet<void>> {
+  return database.write((session) =>
+    session.saveRecords('transaction', [draft]),
+  );
+}
+
+export function updateTransaction(
+  database: Database,
+  id: string,
+  edit: TransactionEdit,
+): Promise<ChangeSet<void>> {
+  return database.write(async (session) => {
+    const transaction = await requireTransaction(session, id);
+    const createdVia =
+      transaction.createdVia === 'autopay' ? 'editor' : transaction.createdVia;
+    await session.saveRecords('transaction', [
+      { ...transaction, ...edit, createdVia },
+    ]);
+  });
+}
+
+/** Deleting a payment makes its occurrence unpaid again. */
+export function deleteTransaction(
+  database: Database,
+  id: string,
+): Promise<ChangeSet<void>> {
+  return database.write((session) =>
+    session.deleteRecords('transaction', [id]),
+  );
+}
