@@ -1,0 +1,84 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { sizes, spacing } from '../theme';
+import { useContentInsets } from './content-insets';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { useTheme } from './use-theme';
+
+export type PickerModalProps = {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  headerRight?: ReactElement;
+  /** Pass false when the child is a FlashList, and give the list `useContentInsets('modal')`. */
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+/** A page sheet over the current screen, which keeps its state. Scrolling children are 12 points apart. */
+export function PickerModal({
+  title,
+  isVisible,
+  onClose,
+  headerRight,
+  isScrollable = true,
+  children,
+}: PickerModalProps): ReactElement {
+  const { colors } = useTheme();
+  const contentInsets = useContentInsets('modal');
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={title}
+      allowSwipeDismissal
+      animationType={isMotionReduced ? 'none' : 'slide'}
+      presentationStyle="pageSheet"
+      onRequestClose={onClose}
+    >
+      <View style={[styles.fill, { backgroundColor: colors.background }]}>
+        <View style={styles.header}>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+          <Text
+            role="heading"
+            variant="rowTitle"
+            align="center"
+            numberOfLines={2}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          <View style={styles.headerRight}>{headerRight}</View>
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[contentInsets, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+  },
+  headerRight: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },
+  content: { gap: spacing.md },
+});
