@@ -1,0 +1,57 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
+import type { SlicedTask } from '../sliced-task';
+import type { ImportTable } from './types';
+
+export type DecodedText = Pick<ImportTable, 'legacyEncoding'> & {
+  text: string;
+};
+
+const BYTES_PER_SLICE = 256 * 1024;
+const SAMPLE_RADIUS = 2048;
+// With fewer than four multi-byte characters, chardet ranks Latin-1 above valid UTF-8.
+const SAMPLE_COPY_COUNT = 4;
+const MAX_ASCII_BYTE = 0x7f;
+
+/** chardet is too slow for a whole file, so it gets the bytes around the first one that is not ASCII. */
+function* findEncodingSample(bytes: Uint8Array): SlicedTask<Uint8Array> {
+  for (let index = 0; index < bytes.length; index += 1) {
+    if (bytes[index]! > MAX_ASCII_BYTE) {
+      // Both ends fall between characters.
+      const start = Math.max(0, index - (index % 4) - SAMPLE_RADIUS);
+      let end = index + SAMPLE_RADIUS;
+      while (end > index + 4 && (bytes[end] ?? 0) > MAX_ASCII_BYTE) end -= 1;
+      return bytes.subarray(start, end);
+    }
+    if ((index + 1) % BYTES_PER_SLICE === 0) yield index / bytes.length / 2;
+  }
+  return bytes.subarray(0, SAMPLE_RADIUS);
+}
+
+/** Returns null when `bytes` are not valid text. */
+export function* decodeText(
+  bytes: Uint8Array,
+  encoding?: string,
+): SlicedTask<DecodedText | null> {
+  const sample = Array.from(yield* findEncodingSample(bytes));
+  const label =
+    encoding ??
+    detect(Uint8Array.from(Array(SAMPLE_COPY_COUNT).fill(sample).flat()));
+  if (label === null) return null;
+
+  try {
+    const decoder = new TextDecoder(label, { fatal: true });
+    const parts: string[] = [];
+    for (let start = 0; start < bytes.length; start += BYTES_PER_SLICE) {
+      if (start > 0) yield 0.5 + start / bytes.length / 2;
+      const slice = bytes.subarray(start, start + BYTES_PER_SLICE);
+      parts.push(decoder.decode(slice, { stream: true }));
+    }
+    return {
+      text: parts.join('') + decoder.decode(),
+      legacyEncoding: /^(ascii|utf)/i.test(label) ? null : decoder.encoding,
+    };
+  } catch {
+    return null;
+  }
+}

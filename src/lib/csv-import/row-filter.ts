@@ -1,0 +1,81 @@
+import { createCellReader } from './columns';
+import { normalizeKeyword } from './header-names';
+import type {
+  ColumnMapping,
+  ImportSource,
+  ImportTable,
+  SkipReason,
+} from './types';
+
+const TOTAL_LABEL =
+  /^((grand |sub ?)?totals?|sum|summe|gesamt\w*|totale|totaal|suma|итого|合計|合计)( |$)/;
+const BALANCE_LABEL =
+  /^((opening|closing|starting|beginning|ending) balance|balance (brought|carried) forward|anfangssaldo|endsaldo)\b/i;
+const UNPAID_STATUS =
+  /^(pending|unpaid|not paid|due|overdue|planned|scheduled|declined|denied|failed|reverted|cancell?ed|void|vorgemerkt)$/i;
+
+export function hasTotalLabel(cells: readonly string[]): boolean {
+  return cells.some((cell) => TOTAL_LABEL.test(normalizeKeyword(cell)));
+}
+
+function getMedianCellCount({ rows }: ImportTable): number {
+  const cellCounts = rows.slice(0, 200).map(({ cells }) => cells.length);
+  cellCounts.sort((left, right) => left - right);
+  return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
+}
+
+/** Returns a function that gives the reason why a row is not a payment, or null when it may be one. */
+export function createRowFilter(
+  table: ImportTable,
+  source: ImportSource,
+  mapping: ColumnMapping,
+): (cells: readonly string[]) => SkipReason | null {
+  const columnCount = table.columnNames.length;
+  const maxCellCount = Math.max(columnCount, getMedianCellCount(table));
+  const readStatus = createCellReader(table, 'status', 'state');
+  const readPaid = createCellReader(table, 'paid');
+  const readActive = createCellReader(table, 'active');
+  const readNotes = createCellReader(table, 'notes');
+  const readDate = createCellReader(table, 'date');
+  const readAccount = createCellReader(table, 'account');
+  const readCategory = createCellReader(table, 'category', 'category name');
+  // Actual writes a transfer as an uncategorised row whose payee is another account.
+  const accountNames = new Set(
+    source === 'actual'
+      ? table.rows.map(({ cells }) => readAccount(cells))
+      : [],
+  );
+
+  return (cells) => {
+    // An unquoted separator, as in 1,200.00, shifts every later cell.
+    const hasExtraCells =
+      cells.length > maxCellCount ||
+      cells.slice(columnCount).some((cell) => cell.trim() !== '');
+    if (hasExtraCells) return 'extraCells';
+
+    const name = cells[mapping.name ?? -1]?.trim() ?? '';
+    switch (source) {
+      case 'dueline':
+        return null;
+      case 'wallos':
+        return /^no$/i.test(readActive(cells)) ? 'inactive' : null;
+      case 'ivy':
+        return readDate(cells) === '' && !hasTotalLabel(cells)
+          ? 'unpaid'
+          : null;
+      case 'cashew':
+        return readCategory(cells) === 'Balance Correction' ? 'transfer' : null;
+      case 'actual':
+        if (/^\(SPLIT\sINTO\s\d+\)/.test(readNotes(cells)))
+          return 'splitParent';
+        if (name && accountNames.has(name) && !readCategory(cells)) {
+          return 'transfer';
+        }
+    }
+    if (BALANCE_LABEL.test(name)) return 'balanceRow';
+    const isUnpaid =
+      UNPAID_STATUS.test(readStatus(cells)) ||
+      /^(no|false)$/i.test(readPaid(cells));
+    return isUnpaid ? 'unpaid' : null;
+  };
+}

@@ -1,0 +1,157 @@
+import type { CurrencyCode } from '../currencies';
+import { mapInSlices, type SlicedTask } from '../sliced-task';
+import { type AmountCell, isZeroAmount, parseAmountCell } from './amount-cells';
+import { findColumnCurrencyMark, resolveCurrencyMark } from './currency-marks';
+import {
+  type DateCell,
+  parseDateCell,
+  parseSpreadsheetSerial,
+} from './date-cells';
+import { normalizeColumnName } from './header-names';
+import { type KindCell, parseKindCell } from './kind-cells';
+import { createRowFilter, hasTotalLabel } from './row-filter';
+import type {
+  ColumnMapping,
+  ColumnRole,
+  ImportSource,
+  ImportTable,
+  RowError,
+  SkippedRow,
+  TableRow,
+} from './types';
+
+/** A row whose cells are valid, before the file's date order, decimal separator and signs are known. */
+export type ScannedRow = TableRow & {
+  dateText: string;
+  date: DateCell;
+  amountText: string;
+  amount: AmountCell;
+  currency: CurrencyCode;
+  /** From a kind column, a debit or credit column, or the amount's suffix. */
+  declaredKind: KindCell | null;
+};
+
+export type ScanContext = {
+  table: ImportTable;
+  source: ImportSource;
+  mapping: ColumnMapping;
+  defaultCurrency: CurrencyCode;
+};
+
+type AmountRole = 'amount' | 'debit' | 'credit';
+type SelectedAmount = { role: AmountRole; text: string; amount: AmountCell };
+
+const AMOUNT_ROLES: AmountRole[] = ['amount', 'debit', 'credit'];
+const KIND_BY_ROLE = {
+  amount: null,
+  debit: 'expense',
+  credit: 'income',
+} as const;
+// Accounting formats show zero as a dash.
+const EMPTY_AMOUNT = /^[-–\s\p{Sc}]*$/u;
+
+export function getCell(
+  cells: readonly string[],
+  mapping: ColumnMapping,
+  role: ColumnRole,
+): string {
+  const index = mapping[role];
+  return index === undefined ? '' : (cells[index]?.trim() ?? '');
+}
+
+/** Dates and kinds repeat down a column, so each distinct cell is parsed once. */
+function memoizeParser<Result>(
+  parse: (cell: string) => Result,
+): (cell: string) => Result {
+  const results = new Map<string, Result>();
+  return (cell) => {
+    if (!results.has(cell)) results.set(cell, parse(cell));
+    return results.get(cell) as Result;
+  };
+}
+
+function selectAmount(
+  cells: readonly string[],
+  mapping: ColumnMapping,
+): SelectedAmount | RowError {
+  let selection: SelectedAmount | RowError = { reason: 'missingAmount' };
+  for (const role of AMOUNT_ROLES) {
+    const text = getCell(cells, mapping, role);
+    if (text === '' || EMPTY_AMOUNT.test(text)) continue;
+
+    const amount = parseAmountCell(text);
+    if (!amount) return { reason: 'invalidAmount', value: text };
+    if (isZeroAmount(amount)) {
+      if ('reason' in selection) selection = { reason: 'zeroAmount' };
+    } else if ('reason' in selection) {
+      selection = { role, text, amount };
+    } else {
+      return { reason: 'debitAndCredit' };
+    }
+  }
+  return selection;
+}
+
+export function scanRows({
+  table,
+  source,
+  mapping,
+  defaultCurrency,
+}: ScanContext): SlicedTask<(ScannedRow | SkippedRow)[]> {
+  const getSkipReason = createRowFilter(table, source, mapping);
+  const isIncomeFlag =
+    normalizeColumnName(getCell(table.columnNames, mapping, 'kind')) ===
+    'income';
+  const parseKind = memoizeParser((cell) => parseKindCell(cell, isIncomeFlag));
+  const parseDate = memoizeParser(
+    (cell) => parseDateCell(cell) ?? parseSpreadsheetSerial(cell),
+  );
+  const findColumnMark = memoizeParser(findColumnCurrencyMark);
+
+  function scanRow({ rowNumber, cells }: TableRow): ScannedRow | RowError {
+    const reason = getSkipReason(cells);
+    if (reason) return { reason };
+
+    const dateText = getCell(cells, mapping, 'date');
+    const date = parseDate(dateText);
+    if (date === null) {
+      if (hasTotalLabel(cells)) return { reason: 'totalRow' };
+      return dateText === ''
+        ? { reason: 'missingDate' }
+        : { reason: 'invalidDate', value: dateText };
+    }
+
+    const kindCell = parseKind(getCell(cells, mapping, 'kind'));
+    if (kindCell === 'transfer' && source !== 'generic') {
+      return { reason: 'transfer' };
+    }
+    const selection = selectAmount(cells, mapping);
+    if ('reason' in selection) return selection;
+
+    const { role, text: amountText, amount } = selection;
+    const mark =
+      getCell(cells, mapping, 'currency') ||
+      amount.currencyMark ||
+      findColumnMark(getCell(table.columnNames, mapping, role)) ||
+      defaultCurrency;
+    const currency = resolveCurrencyMark(mark, defaultCurrency);
+    if (!currency) return { reason: 'unknownCurrency', value: mark };
+
+    const declaredKind = KIND_BY_ROLE[role] ?? amount.kind ?? kindCell;
+    return {
+      rowNumber,
+      cells,
+      dateText,
+      date,
+      amountText,
+      amount,
+      currency,
+      declaredKind,
+    };
+  }
+
+  return mapInSlices(table.rows, (row) => {
+    const result = scanRow(row);
+    return 'reason' in result ? { ...row, ...result } : result;
+  });
+}
