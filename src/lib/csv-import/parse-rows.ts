@@ -28,6 +28,10 @@ import type {
   SkippedRow,
 } from './types';
 
+function isSchedule(row: ImportRow): row is ImportSchedule {
+  return 'intervalUnit' in row;
+}
+
 function createRowBuilder(
   { table, source, mapping }: ScanContext,
   conventions: Conventions,
@@ -121,7 +125,7 @@ export function* parseRows(
         cells: row.cells,
         ...result,
       });
-    } else if ('intervalUnit' in result) {
+    } else if (isSchedule(result)) {
       schedules.push(result);
     } else {
       rows.push(result);
