@@ -1,3 +1,5 @@
+import { CATEGORY_COLORS } from './lib/default-categories';
+
 export type ColorScheme = 'light' | 'dark';
 
 const heroColors = {
@@ -76,18 +78,7 @@ export const themes: Record<ColorScheme, Theme> = {
 };
 
 /** The colours of categories and badges. */
-export const accentColors = {
-  blue: '#3565C9',
-  amber: '#B06A00',
-  teal: '#0C7F99',
-  violet: '#6B52CC',
-  orange: '#C2532B',
-  green: '#1F8A50',
-  pink: '#C23C72',
-  purple: '#9343B8',
-  slate: '#55688A',
-  olive: '#5B8222',
-} as const;
+export const accentColors = CATEGORY_COLORS;
 
 export const fonts = {
   medium: 'Manrope_500Medium',

@@ -4,7 +4,6 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { FullWindowOverlay } from 'react-native-screens';
 import { type Toast, useDismissToast, useToast } from '../stores/toast-store';
 import { durations, radii, shadows, sizes, spacing } from '../theme';
 import { contentColumnStyle, useTabBarOffset } from './content-insets';
@@ -12,6 +11,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
+import { WindowOverlay } from './window-overlay';
 
 const TIMEOUT_MILLISECONDS = 4000;
 // An action needs time to reach, and an error time to read.
@@ -70,10 +70,7 @@ export function ToastHost(): ReactElement | null {
 
   // The overlay is mounted per toast, so it is added above any native modal that is already presented.
   return (
-    <FullWindowOverlay
-      key={toast.id}
-      unstable_accessibilityContainerViewIsModal={false}
-    >
+    <WindowOverlay key={toast.id}>
       <KeyboardStickyView
         offset={{ opened: tabBarOffset }}
         style={[
@@ -85,7 +82,7 @@ export function ToastHost(): ReactElement | null {
           <ToastCard toast={toast} />
         </View>
       </KeyboardStickyView>
-    </FullWindowOverlay>
+    </WindowOverlay>
   );
 }
 
