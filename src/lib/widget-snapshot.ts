@@ -1,26 +1,19 @@
-import { groupByKey, sumNumbers } from './arrays';
 import type { Formatter } from './formatting';
 import {
   addDays,
   countDaysBetween,
-  type DateRange,
   getDayOfMonth,
   getWeekday,
   type LocalDate,
-  MAX_DATE,
-  MIN_DATE,
 } from './local-date';
 import type { Ledger } from './schedules/ledger';
 import {
-  compareOccurrences,
-  listUnpaidOccurrences,
-  type Occurrence,
-} from './schedules/occurrences';
-import {
-  listEarliestOccurrences,
-  projectOccurrences,
-} from './schedules/projection';
-import { sumUnpaidBefore } from './schedules/unpaid-totals';
+  type DayItems,
+  DUE_SOON_DAY_COUNT,
+  type DueItem,
+  ITEM_COUNT,
+  listDayItems,
+} from './widget-items';
 
 // targets/widgets/WidgetSnapshot.swift decodes these types. Change both together, with the version.
 export const WIDGET_SNAPSHOT_VERSION = 1;
@@ -61,73 +54,10 @@ export type WidgetSnapshotOptions = {
   formatter: Formatter;
 };
 
-/** One unpaid occurrence, or `count` overdue ones of a schedule with their total and earliest date. */
-type DueItem = Occurrence & { count: number };
-
 /** How long the widgets stay right without the app. */
 const FUTURE_DAY_COUNT = 42;
-const ITEM_COUNT = 3;
-const DUE_SOON_DAY_COUNT = 7;
 /** Up to here a day and month cannot be mistaken for a recent date, so the year is omitted. */
 const MAX_DAY_COUNT_WITHOUT_YEAR = 300;
-
-/** One item per schedule for everything unpaid before `date`, summed without listing it. */
-function listBacklogs(ledgers: readonly Ledger[], date: LocalDate): DueItem[] {
-  const range = { from: MIN_DATE, to: addDays(date, -1) };
-  return ledgers.flatMap((ledger) =>
-    listUnpaidOccurrences(ledger, range, date, 1).map((oldest) => ({
-      ...oldest,
-      ...sumUnpaidBefore(ledger, date),
-    })),
-  );
-}
-
-/** Every item that a day within `days` can show or count, earliest first. */
-function listDueItems(
-  ledgers: readonly Ledger[],
-  days: DateRange,
-  today: LocalDate,
-): DueItem[] {
-  const countedRange = {
-    from: days.from,
-    to: addDays(days.to, DUE_SOON_DAY_COUNT),
-  };
-  const laterRange = { from: addDays(countedRange.to, 1), to: MAX_DATE };
-  const items = [
-    ...projectOccurrences(ledgers, countedRange, today),
-    ...listEarliestOccurrences(ledgers, laterRange, today, ITEM_COUNT),
-  ].map((occurrence) => ({ ...occurrence, count: 1 }));
-  return [...listBacklogs(ledgers, days.from), ...items].sort(
-    compareOccurrences,
-  );
-}
-
-/** Whether the app would post this payment if it opened on `date`. Payments through `today` are already posted. */
-function isAutopaidBy(
-  item: DueItem,
-  date: LocalDate,
-  today: LocalDate,
-): boolean {
-  const { autopayStartDate } = item.schedule;
-  return (
-    autopayStartDate !== null &&
-    item.date >= autopayStartDate &&
-    item.date > today &&
-    item.date <= date
-  );
-}
-
-function mergeItems(items: readonly DueItem[]): DueItem {
-  return {
-    ...items[0]!,
-    count: sumNumbers(items.map(({ count }) => count)),
-    amountMinor: sumNumbers(items.map(({ amountMinor }) => amountMinor)),
-    // An item that is already a sum does not record which of its amounts are estimates.
-    isEstimated: items.some((item) =>
-      item.count > 1 ? item.schedule.isAmountEstimated : item.isEstimated,
-    ),
-  };
-}
 
 /** "Jan 31", or "Jan 2029" for a distant date. */
 function formatShortDate(
@@ -183,13 +113,15 @@ function buildWidgetItem(
 
 /** A bill counts once, however many of its occurrences are overdue or due soon. */
 function describeDueCount(
-  unpaidItems: readonly DueItem[],
-  date: LocalDate,
+  { date, overdueItemById, upcomingItems }: DayItems,
   formatter: Formatter,
 ): Pick<WidgetDay, 'dueCountText' | 'dueSummary'> {
   const lastDate = addDays(date, DUE_SOON_DAY_COUNT);
-  const dueItems = unpaidItems.filter((item) => item.date <= lastDate);
-  const billCount = new Set(dueItems.map(({ schedule }) => schedule.id)).size;
+  const scheduleIds = new Set(overdueItemById.keys());
+  for (const item of upcomingItems) {
+    if (item.date <= lastDate) scheduleIds.add(item.schedule.id);
+  }
+  const billCount = scheduleIds.size;
   return {
     dueCountText: formatter.formatNumber(billCount),
     dueSummary:
@@ -200,13 +132,12 @@ function describeDueCount(
 }
 
 function describeNextDue(
-  unpaidItems: readonly DueItem[],
-  date: LocalDate,
+  { date, overdueItemById, upcomingItems }: DayItems,
   formatter: Formatter,
 ): Pick<WidgetDay, 'nextDueText' | 'nextDueShortText'> {
-  const nextDate = unpaidItems.find((item) => item.date >= date)?.date;
+  const nextDate = upcomingItems[0]?.date;
   if (nextDate === undefined) {
-    return unpaidItems.length > 0
+    return overdueItemById.size > 0
       ? { nextDueText: 'Overdue', nextDueShortText: 'Overdue' }
       : { nextDueText: 'Nothing planned', nextDueShortText: 'due' };
   }
@@ -219,28 +150,17 @@ function describeNextDue(
 }
 
 function buildWidgetDay(
-  dueItems: readonly DueItem[],
-  date: LocalDate,
+  dayItems: DayItems,
   options: WidgetSnapshotOptions,
 ): WidgetDay {
-  const { today, formatter } = options;
-  const unpaidItems = dueItems.filter(
-    (item) => !isAutopaidBy(item, date, today),
-  );
-  const overdueItemsById = groupByKey(
-    unpaidItems.filter((item) => item.date < date),
-    ({ schedule }) => schedule.id,
-  );
-  const shownItems = [
-    ...[...overdueItemsById.values()].slice(0, ITEM_COUNT).map(mergeItems),
-    ...unpaidItems.filter((item) => item.date >= date),
-  ].slice(0, ITEM_COUNT);
-
+  const { date, overdueItemById, upcomingItems } = dayItems;
   return {
     date,
-    items: shownItems.map((item) => buildWidgetItem(item, date, options)),
-    ...describeDueCount(unpaidItems, date, formatter),
-    ...describeNextDue(unpaidItems, date, formatter),
+    items: [...overdueItemById.values(), ...upcomingItems]
+      .slice(0, ITEM_COUNT)
+      .map((item) => buildWidgetItem(item, date, options)),
+    ...describeDueCount(dayItems, options.formatter),
+    ...describeNextDue(dayItems, options.formatter),
   };
 }
 
@@ -257,11 +177,10 @@ export function buildWidgetSnapshot(
   const expenseLedgers = ledgers.filter(
     ({ schedule }) => schedule.kind === 'expense',
   );
-  const dueItems = listDueItems(expenseLedgers, days, today);
-
-  const widgetDays: WidgetDay[] = [];
-  for (let date = days.from; date <= days.to; date = addDays(date, 1)) {
-    widgetDays.push(buildWidgetDay(dueItems, date, options));
-  }
-  return { version: WIDGET_SNAPSHOT_VERSION, days: widgetDays };
+  return {
+    version: WIDGET_SNAPSHOT_VERSION,
+    days: listDayItems(expenseLedgers, days, today).map((dayItems) =>
+      buildWidgetDay(dayItems, options),
+    ),
+  };
 }
