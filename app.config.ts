@@ -51,7 +51,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     'expo-sqlite',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
