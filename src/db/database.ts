@@ -37,6 +37,8 @@ export type Database = {
   erase(): Promise<void>;
   /** Fires after each commit that changed a record. Returns the unsubscribe function. */
   subscribe(listener: (event: CommitEvent) => void): () => void;
+  /** Defers the events of `sync` writes while `task` runs, then fires at most one. Calls must not overlap. */
+  coalesceSyncEvents<Result>(task: () => Promise<Result>): Promise<Result>;
   createId(): string;
   close(): Promise<void>;
 };
@@ -80,6 +82,14 @@ export function createDatabase({
     return result;
   }
 
+  // Null while `sync` events fire at once.
+  let deferredEventCount: number | null = null;
+  function emitCommitEvent(origin: CommitEvent['origin']): void {
+    if (origin === 'sync' && deferredEventCount !== null)
+      deferredEventCount += 1;
+    else for (const listener of listeners) listener({ origin });
+  }
+
   async function commitTask<Value>(
     task: (session: WriteSession) => Promise<Value>,
     origin: CommitEvent['origin'],
@@ -98,9 +108,7 @@ export function createDatabase({
       // Also after a rollback: the task may have cached rows that were never committed.
       ledgerCache.invalidateSchedules(changes.flatMap(listAffectedScheduleIds));
     }
-    if (changes.length > 0) {
-      for (const listener of listeners) listener({ origin });
-    }
+    if (changes.length > 0) emitCommitEvent(origin);
     return { changes, value };
   }
 
@@ -124,6 +132,16 @@ export function createDatabase({
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    async coalesceSyncEvents(task) {
+      deferredEventCount = 0;
+      try {
+        return await task();
+      } finally {
+        const hasDeferredEvents = deferredEventCount > 0;
+        deferredEventCount = null;
+        if (hasDeferredEvents) emitCommitEvent('sync');
+      }
     },
     createId,
     close: () => enqueueTask(() => connection.close()),
