@@ -88,7 +88,8 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  hero: { fontFamily: fonts.extraBold, fontSize: 46, lineHeight: 58 },
+  // No lineHeight: the size shrinks to fit.
+  hero: { fontFamily: fonts.extraBold, fontSize: 46 },
   title: {
     fontFamily: fonts.extraBold,
     fontSize: 30,

@@ -23,12 +23,20 @@ type CurrencyChoiceProps = {
   onChange: (currency: CurrencyCode) => void;
 };
 
+// Plain comparison of the folded names: localeCompare is slow on Hermes.
+const CODES_BY_NAME = CURRENCY_CODES.map((code) => ({
+  code,
+  sortKey: normalizeSearchText(getCurrencyName(code)),
+}))
+  .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
+  .map(({ code }) => code);
+
 function searchCurrencies(
   searchText: string,
   leadingCodes: readonly CurrencyCode[],
 ): CurrencyCode[] {
   const query = normalizeSearchText(searchText);
-  return [...new Set([...leadingCodes, ...CURRENCY_CODES])].filter((code) =>
+  return [...new Set([...leadingCodes, ...CODES_BY_NAME])].filter((code) =>
     normalizeSearchText(`${code} ${getCurrencyName(code)}`).includes(query),
   );
 }

@@ -48,7 +48,7 @@ function YearGrid({
   onSelectMonth,
 }: YearGridProps): ReactElement {
   const { colors } = useTheme();
-  const { formatShortMonth, formatMonthYear } = useFormatter();
+  const { formatMonth, formatMonthYear } = useFormatter();
   const firstMonth = selectedMonth - (selectedMonth % MONTHS_PER_YEAR);
 
   return (
@@ -68,8 +68,12 @@ function YearGrid({
               isSelected && { backgroundColor: colors.primaryContainer },
             ]}
           >
-            <Text variant="control" color={isSelected ? 'primary' : 'text'}>
-              {formatShortMonth(date)}
+            <Text
+              variant="control"
+              color={isSelected ? 'primary' : 'text'}
+              maxFontSizeMultiplier={1.1}
+            >
+              {formatMonth(date)}
             </Text>
           </Touchable>
         );

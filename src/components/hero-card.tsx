@@ -22,7 +22,7 @@ export function HeroCard({
   const { colors } = useTheme();
   return (
     <View style={[styles.card, { backgroundColor: colors.hero }]}>
-      <View>
+      <View style={styles.heading}>
         <Text variant="label" color="onHeroSecondary">
           {label}
         </Text>
@@ -75,6 +75,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
     borderRadius: radii.hero,
   },
+  // The hero font's descender space already separates the amount from what follows.
+  heading: { marginBottom: -spacing.xs },
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
