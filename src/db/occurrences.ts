@@ -2,7 +2,10 @@ import type { LocalDate } from '../lib/local-date';
 import { deriveOverrideId } from '../lib/record-ids';
 import type { OverrideAction } from '../lib/records';
 import { buildOverrideDraft } from '../lib/schedules/drafts';
-import { adjustInstallments } from '../lib/schedules/installments';
+import {
+  adjustInstallments,
+  reclaimSkippedInstallment,
+} from '../lib/schedules/installments';
 import type { Ledger } from '../lib/schedules/ledger';
 import {
   findOccurrence,
@@ -45,7 +48,7 @@ export function readOccurrence(
   });
 }
 
-export function deleteOverride(
+function deleteOverride(
   session: WriteSession,
   { scheduleId, occurrenceDate }: OccurrenceKey,
   action: OverrideAction,
@@ -69,11 +72,33 @@ export function skipOccurrence(
   });
 }
 
+/** Returns the ledger with the schedule as it is afterwards. */
+export async function removeSkip(
+  session: WriteSession,
+  ledger: Ledger,
+  { index, occurrenceDate }: Occurrence,
+): Promise<Ledger> {
+  await deleteOverride(
+    session,
+    { scheduleId: ledger.schedule.id, occurrenceDate },
+    'skip',
+  );
+  const schedule = reclaimSkippedInstallment(ledger, index);
+  if (!schedule) return ledger;
+  await session.saveRecords('schedule', [schedule]);
+  return { ...ledger, schedule };
+}
+
 export function unskipOccurrence(
   database: Database,
   key: OccurrenceKey,
+  today: LocalDate,
 ): Promise<ChangeSet<void>> {
-  return database.write((session) => deleteOverride(session, key, 'skip'));
+  return database.write(async (session) => {
+    const { ledger, occurrence } = await requireOccurrence(session, key, today);
+    if (occurrence.state === 'skipped')
+      await removeSkip(session, ledger, occurrence);
+  });
 }
 
 /**

@@ -11,8 +11,8 @@ import {
 import type { ChangeSet } from './changes';
 import type { Database } from './database';
 import {
-  deleteOverride,
   type OccurrenceKey,
+  removeSkip,
   requireOccurrence,
 } from './occurrences';
 import { requireLedger } from './schedules';
@@ -62,12 +62,15 @@ export function markOccurrencePaid(
 ): Promise<ChangeSet<void>> {
   return database.write(async (session) => {
     const { today } = options;
-    const { ledger, occurrence } = await requireOccurrence(session, key, today);
+    const detail = await requireOccurrence(session, key, today);
+    const { occurrence } = detail;
     if (occurrence.state === 'paid') return;
 
     const amountMinor = options.amountMinor ?? occurrence.amountMinor;
-    if (occurrence.state === 'skipped')
-      await deleteOverride(session, key, 'skip');
+    const ledger =
+      occurrence.state === 'skipped'
+        ? await removeSkip(session, detail.ledger, occurrence)
+        : detail.ledger;
     await session.saveRecords('transaction', [
       buildPaymentDraft(ledger.schedule, {
         occurrenceDate: key.occurrenceDate,

@@ -18,8 +18,8 @@ const MAX_AMOUNT_IN_HUNDREDTHS = 99_999_999_999;
 // The zero of the Arabic-Indic, Persian, Devanagari, Bengali, Thai, Myanmar and full-width digits.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10];
 const ARABIC_DECIMAL_SEPARATOR = '٫';
-// Groups of three, or the Indian groups of two before the last three.
-const GROUPED_DIGITS = /^[1-9]\d{0,2}(?:(?:_\d{3})+|(?:_\d{2})+_\d{3})$/;
+// Groups of three, or the Indian groups of two before the last three, with one separator throughout.
+const GROUPED_DIGITS = /^[1-9]\d{0,2}(\D)(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 
 /** 999,999,999.99 in the minor unit of `currency`. */
 export function getMaxAmountMinor(currency: CurrencyCode): number {
@@ -61,16 +61,12 @@ export function splitDecimalText(
   if (!/^[\d\s.,'’٫٬]+$/.test(number) || !/\d/.test(number)) return null;
 
   const decimalIndex = findDecimalIndex(number, decimalSeparator);
-  const groupedWhole = (
-    decimalIndex === -1 ? number : number.slice(0, decimalIndex)
-  ).replace(/\D/g, '_');
+  const whole = decimalIndex === -1 ? number : number.slice(0, decimalIndex);
   const fraction = decimalIndex === -1 ? '' : number.slice(decimalIndex + 1);
 
   if (/\D/.test(fraction)) return null;
-  if (groupedWhole.includes('_') && !GROUPED_DIGITS.test(groupedWhole)) {
-    return null;
-  }
-  return { whole: groupedWhole.replace(/_/g, ''), fraction };
+  if (/\D/.test(whole) && !GROUPED_DIGITS.test(whole)) return null;
+  return { whole: whole.replace(/\D/g, ''), fraction };
 }
 
 /** Parses digit strings, never a float. Currency symbols around the number are ignored. */

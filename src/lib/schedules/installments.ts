@@ -140,3 +140,31 @@ export function adjustInstallments(
     installmentAmountsMinor: amounts,
   };
 }
+
+/**
+ * An edit of the total spreads a skipped payment's share over the future ones. This takes it back
+ * from them when the skip at `index` is undone. Null when no edit spread it.
+ */
+export function reclaimSkippedInstallment(
+  ledger: Ledger,
+  index: number,
+): Schedule | null {
+  const { schedule } = ledger;
+  const amounts = schedule.installmentAmountsMinor;
+  if (!amounts || schedule.totalMinor === null) return null;
+
+  const amountMinor = amounts[index]!;
+  const spreadMinor = Math.min(
+    amountMinor,
+    sumNumbers(amounts) - schedule.totalMinor,
+  );
+  if (spreadMinor <= 0) return null;
+
+  const installmentAmountsMinor = [...amounts];
+  installmentAmountsMinor[index] = amountMinor - spreadMinor;
+  const reducedLedger = {
+    ...ledger,
+    schedule: { ...schedule, installmentAmountsMinor },
+  };
+  return adjustInstallments(reducedLedger, index, amountMinor);
+}
