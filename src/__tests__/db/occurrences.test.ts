@@ -49,7 +49,7 @@ describe('skipping', () => {
       occurrenceDate: '2027-01-01',
     };
     await skipOccurrence(database, key, TODAY);
-    await unskipOccurrence(database, key);
+    await unskipOccurrence(database, key, TODAY);
     expect(await readDatesInMonth(key.scheduleId, TODAY)).toEqual([
       '2027-01-01',
     ]);
