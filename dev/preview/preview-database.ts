@@ -1,0 +1,55 @@
+import { openDatabase } from '../../src/db/open-database';
+import { toLocalDate } from '../../src/lib/local-date';
+import { openExpoSqlConnection } from '../../src/services/expo-sql-connection';
+import type { Services } from '../../src/services/services';
+import type { SqlConnection } from '../../src/services/sql-connection';
+import { seedSampleData } from '../sample-data';
+import { DISK_FULL_ERROR, IO_ERROR, type SqlFaults } from '../sql-faults';
+import type { PreviewOptions } from './preview-options';
+
+const SEEDED_KEY = 'sample/isSeeded';
+const SLOW_MILLISECONDS = 1000;
+const HANG_MILLISECONDS = 24 * 60 * 60 * 1000;
+
+const READ_FAULTS: Record<PreviewOptions['reads'], Partial<SqlFaults>> = {
+  ok: {},
+  slow: { readDelayMilliseconds: SLOW_MILLISECONDS },
+  hang: { readDelayMilliseconds: HANG_MILLISECONDS },
+  fail: { readError: IO_ERROR },
+};
+
+const WRITE_FAULTS: Record<PreviewOptions['writes'], Partial<SqlFaults>> = {
+  ok: {},
+  slow: { writeDelayMilliseconds: SLOW_MILLISECONDS },
+  fail: { writeError: IO_ERROR },
+  full: { writeError: DISK_FULL_ERROR },
+};
+
+export function getSqlFaults({ reads, writes }: PreviewOptions): Partial<SqlFaults> {
+  return { ...READ_FAULTS[reads], ...WRITE_FAULTS[writes] };
+}
+
+async function openNewerConnection(): Promise<SqlConnection> {
+  const connection = await openExpoSqlConnection(':memory:');
+  await connection.execute('PRAGMA user_version = 9999');
+  return connection;
+}
+
+/** Opens the data set's own file, and seeds the sample data the first time. */
+export async function openPreviewConnection(
+  options: PreviewOptions,
+  { clock, createId }: Pick<Services, 'clock' | 'createId'>,
+): Promise<SqlConnection> {
+  if (options.database === 'unreadable') throw IO_ERROR;
+  if (options.database === 'newer') return openNewerConnection();
+
+  const connection = await openExpoSqlConnection(`${options.data}.db`);
+  if (options.data === 'sample' && !localStorage.getItem(SEEDED_KEY)) {
+    const result = await openDatabase({ connection, clock, createId });
+    if (result.ok) {
+      await seedSampleData(result.database, toLocalDate(clock.getNow()));
+      localStorage.setItem(SEEDED_KEY, 'true');
+    }
+  }
+  return connection;
+}

@@ -1,0 +1,56 @@
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { OverlayContainerContext, type WindowOverlayProps } from '../../src/components/window-overlay';
+import type { Presentation } from '../../src/features/app-shell/presentation';
+import type { FakeNotifications } from '../notifications.fake';
+import { DialogHost } from './dialog-host';
+import type { DialogQueue } from './dialog-queue';
+import { NotificationBanner } from './notification-banner';
+import { PreviewSheet, previewSheetOptions } from './preview-sheet';
+
+function PreviewOverlay({ children }: WindowOverlayProps): ReactElement {
+  return <View style={[StyleSheet.absoluteFill, styles.overlay]}>{children}</View>;
+}
+
+const overlayContainer = { Container: PreviewOverlay };
+
+type PreviewPresentationOptions = {
+  /** `top,bottom` in points. */
+  insets: string;
+  dialogQueue: DialogQueue;
+  notifications: FakeNotifications;
+  /** Runs when the app has started, before any screen reads the database. */
+  onStarted: () => void;
+};
+
+export function createPreviewPresentation({
+  insets,
+  dialogQueue,
+  notifications,
+  onStarted,
+}: PreviewPresentationOptions): Presentation {
+  const [top = 0, bottom = 0] = insets.split(',').map(Number);
+  const safeAreaInsets = { top, bottom, left: 0, right: 0 };
+
+  function PreviewWindow({ children }: { children: ReactNode }): ReactElement {
+    useLayoutEffect(() => onStarted(), []);
+    return (
+      <SafeAreaInsetsContext value={safeAreaInsets}>
+        <OverlayContainerContext value={overlayContainer}>{children}</OverlayContainerContext>
+        <NotificationBanner notifications={notifications} />
+        <DialogHost queue={dialogQueue} />
+      </SafeAreaInsetsContext>
+    );
+  }
+
+  return {
+    WindowContainer: PreviewWindow,
+    SheetContainer: PreviewSheet,
+    sheetOptions: previewSheetOptions,
+  };
+}
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'box-none' },
+});

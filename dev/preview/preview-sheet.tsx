@@ -1,0 +1,50 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { closeScreen } from '../../src/components/close-screen';
+import { useTheme } from '../../src/components/use-theme';
+import { radii, sizes } from '../../src/theme';
+
+/** A `formSheet` fills the page in a browser, while a transparent modal keeps the previous screen visible. */
+export const previewSheetOptions: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  headerShown: false,
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** Draws an iOS sheet: as high as its content, with a grabber, over the dimmed screen. */
+export function PreviewSheet({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const paddingTop = useSafeAreaInsets().top + 10;
+  return (
+    <View style={[styles.backdrop, { paddingTop, backgroundColor: colors.scrim }]}>
+      <Pressable role="button" aria-label="Dismiss sheet" onPress={closeScreen} style={StyleSheet.absoluteFill} />
+      <View style={[styles.sheet, { backgroundColor: colors.background }]}>
+        {children}
+        <View style={[styles.grabber, { backgroundColor: colors.outline }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+  },
+  grabber: {
+    position: 'absolute',
+    top: 6,
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: radii.full,
+    opacity: 0.5,
+  },
+});

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
+
+/**
+ * Everything that runs for the life of the app and belongs to no screen. It mounts after the
+ * database is open and after the navigator, and what it renders is drawn above both screens and toasts.
+ */
+export function RootSubscribers(): ReactNode {
+  useTemporaryFileCleanup();
+  return null;
+}

@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+
+export function getAppVersion(): string {
+  return Constants.expoConfig?.version ?? '';
+}
