@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,7 +10,7 @@ import { TabBar } from '../../components/tab-bar';
 import { QuerySubscriptionContext } from '../../queries/use-database-query';
 
 const TABS = [
-  { name: 'index', title: 'Overview', TabIcon: House },
+  { name: 'index', title: 'Overview', TabIcon: LayoutGrid },
   { name: 'timeline', title: 'Timeline', TabIcon: CalendarDays },
   { name: 'insights', title: 'Insights', TabIcon: ChartColumn },
   { name: 'search', title: 'Search', TabIcon: Search },
