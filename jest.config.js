@@ -39,6 +39,8 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['**/__tests__/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
+      // expo-font imports expo-asset without declaring it; Metro also resolves it from here.
+      modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
       transform: { '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'] },
       setupFilesAfterEnv: [
         '<rootDir>/src/__tests__/support/setup-app-tests.ts',

@@ -9,7 +9,9 @@ for (const data of ['empty', 'sample'] as const) {
     runInPreview({ data }, async (page) => {
       for (const name of TAB_NAMES) {
         await page.getByRole('tab', { name, exact: true }).click();
-        await page.getByRole('tab', { name, exact: true, selected: true }).waitFor();
+        await page
+          .getByRole('tab', { name, exact: true, selected: true })
+          .waitFor();
       }
     }));
 }

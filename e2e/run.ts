@@ -8,14 +8,24 @@ import { startPreviewServer } from './support/preview-server';
 async function runTests(filters: string[]): Promise<void> {
   const testPaths = readdirSync(__dirname)
     .filter((name) => name.endsWith('.test.ts'))
-    .filter((name) => filters.length === 0 || filters.some((filter) => name.includes(filter)))
+    .filter(
+      (name) =>
+        filters.length === 0 || filters.some((filter) => name.includes(filter)),
+    )
     .map((name) => path.join(__dirname, name));
-  if (testPaths.length === 0) throw new Error(`No test file matches: ${filters.join(', ')}`);
+  if (testPaths.length === 0)
+    throw new Error(`No test file matches: ${filters.join(', ')}`);
 
   const server = await startPreviewServer();
   const runner = spawn(
     process.execPath,
-    ['--import=tsx', '--test', '--test-reporter=spec', '--test-concurrency=2', ...testPaths],
+    [
+      '--import=tsx',
+      '--test',
+      '--test-reporter=spec',
+      '--test-concurrency=2',
+      ...testPaths,
+    ],
     { env: { ...process.env, PREVIEW_URL: server.url }, stdio: 'inherit' },
   );
   const [exitCode] = await once(runner, 'exit');

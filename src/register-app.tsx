@@ -9,7 +9,10 @@ import type { Services } from './services/services';
 const routes = require.context('../app', true, /\.tsx?$/);
 
 /** Starts the app on `services`. `presentation` defaults to the native iOS views. */
-export function registerApp(services: Services, presentation?: Presentation): void {
+export function registerApp(
+  services: Services,
+  presentation?: Presentation,
+): void {
   function App(): ReactElement {
     return (
       <AppProviders services={services} presentation={presentation}>

@@ -44,7 +44,11 @@ export function createBrowserFiles(namespace: string): Files {
       const { assets } = await getDocumentAsync({ base64: false });
       const file = assets?.[0]?.file;
       if (!file) return null;
-      return { name: file.name, byteCount: file.size, readBytes: () => readBlobBytes(file) };
+      return {
+        name: file.name,
+        byteCount: file.size,
+        readBytes: () => readBlobBytes(file),
+      };
     },
     async shareFile({ name, chunks }) {
       const link = document.createElement('a');

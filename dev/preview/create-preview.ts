@@ -8,7 +8,10 @@ import type { Entitlements } from '../../src/services/entitlements';
 import type { Services } from '../../src/services/services';
 import { systemAppState } from '../../src/services/system-app-state';
 import { createDialogs } from '../dialogs.fake';
-import { createFakeEntitlements, type FakeEntitlementsOptions } from '../entitlements.fake';
+import {
+  createFakeEntitlements,
+  type FakeEntitlementsOptions,
+} from '../entitlements.fake';
 import { createFakeHaptics } from '../haptics.fake';
 import { createFakeLocale } from '../locale.fake';
 import { createFakeNotifications } from '../notifications.fake';
@@ -21,7 +24,10 @@ import { createDialogQueue } from './dialog-queue';
 import { getSqlFaults, openPreviewConnection } from './preview-database';
 import type { PreviewOptions } from './preview-options';
 import { createPreviewPresentation } from './preview-presentation';
-import { createPromptingBiometrics, createPromptingNotifications } from './system-prompts';
+import {
+  createPromptingBiometrics,
+  createPromptingNotifications,
+} from './system-prompts';
 
 const ENTITLEMENTS_OPTIONS = {
   succeed: {},
@@ -34,7 +40,8 @@ const ENTITLEMENTS_OPTIONS = {
 
 const browserAppearance: AppearanceService = {
   setColorScheme(theme) {
-    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    document.documentElement.style.colorScheme =
+      theme === 'system' ? 'light dark' : theme;
   },
   setBackgroundColor(color) {
     document.body.style.backgroundColor = color;
@@ -48,13 +55,21 @@ function createPreviewClock({ today, time }: PreviewOptions): Clock {
   return { getNow: () => new Date(Date.now() + offsetMilliseconds) };
 }
 
-function createPreviewEntitlements({ entitlements }: PreviewOptions): Entitlements | undefined {
+function createPreviewEntitlements({
+  entitlements,
+}: PreviewOptions): Entitlements | undefined {
   if (entitlements === 'absent') return undefined;
-  return createFakeEntitlements({ delayMilliseconds: 600, ...ENTITLEMENTS_OPTIONS[entitlements] });
+  return createFakeEntitlements({
+    delayMilliseconds: 600,
+    ...ENTITLEMENTS_OPTIONS[entitlements],
+  });
 }
 
 /** Uses the real service wherever it works in a browser, and a stand-in elsewhere. */
-export function createPreview(options: PreviewOptions): { services: Services; presentation: Presentation } {
+export function createPreview(options: PreviewOptions): {
+  services: Services;
+  presentation: Presentation;
+} {
   const clock = createPreviewClock(options);
   const dialogQueue = createDialogQueue();
   const dialogs = createDialogs(dialogQueue.getState().presentDialog);
@@ -63,7 +78,11 @@ export function createPreview(options: PreviewOptions): { services: Services; pr
 
   const services: Services = {
     appVersion: getAppVersion(),
-    openSqlConnection: async () => injectSqlFaults(await openPreviewConnection(options, services), sqlFaults),
+    openSqlConnection: async () =>
+      injectSqlFaults(
+        await openPreviewConnection(options, services),
+        sqlFaults,
+      ),
     clock,
     createId: randomUUID,
     locale: createFakeLocale(options.region),
@@ -71,7 +90,11 @@ export function createPreview(options: PreviewOptions): { services: Services; pr
     settingsStorage: createBrowserStorage(options.data),
     secureStorage: createBrowserStorage(`${options.data}/secure`),
     dialogs,
-    notifications: createPromptingNotifications(notifications, dialogs, options.notifications),
+    notifications: createPromptingNotifications(
+      notifications,
+      dialogs,
+      options.notifications,
+    ),
     files: createBrowserFiles(options.data),
     haptics: createFakeHaptics(),
     appearance: browserAppearance,

@@ -12,7 +12,10 @@ const MAX_INLINE_LABEL_LENGTH = 14;
 
 type DialogProps = { dialog: OpenDialog };
 
-function DialogButtonView({ dialog, button }: DialogProps & { button: DialogButton }): ReactElement {
+function DialogButtonView({
+  dialog,
+  button,
+}: DialogProps & { button: DialogButton }): ReactElement {
   const colors = useSystemColors();
   const isAlert = dialog.kind === 'alert';
   return (
@@ -21,7 +24,10 @@ function DialogButtonView({ dialog, button }: DialogProps & { button: DialogButt
       onPress={() => dialog.close(dialog.buttons.indexOf(button))}
       style={({ pressed }) => [
         styles.button,
-        { minHeight: isAlert ? 44 : 56, backgroundColor: pressed ? colors.pressed : colors.material },
+        {
+          minHeight: isAlert ? 44 : 56,
+          backgroundColor: pressed ? colors.pressed : colors.material,
+        },
       ]}
     >
       <Text
@@ -29,7 +35,8 @@ function DialogButtonView({ dialog, button }: DialogProps & { button: DialogButt
           textAlign: 'center',
           fontSize: isAlert ? 17 : 19,
           fontWeight: button.style === 'cancel' ? '600' : '400',
-          color: button.style === 'destructive' ? colors.destructive : colors.tint,
+          color:
+            button.style === 'destructive' ? colors.destructive : colors.tint,
         }}
       >
         {button.label}
@@ -46,7 +53,9 @@ function DialogHeader({ dialog }: DialogProps): ReactElement | null {
   const fontSize = kind === 'alert' ? 17 : 13;
   return (
     <View style={[styles.header, { backgroundColor: colors.material }]}>
-      {!!title && <Text style={[styles.title, { color, fontSize }]}>{title}</Text>}
+      {!!title && (
+        <Text style={[styles.title, { color, fontSize }]}>{title}</Text>
+      )}
       {!!message && <Text style={[styles.message, { color }]}>{message}</Text>}
     </View>
   );
@@ -55,13 +64,31 @@ function DialogHeader({ dialog }: DialogProps): ReactElement | null {
 function AlertView({ dialog }: DialogProps): ReactElement {
   const colors = useSystemColors();
   const isInline =
-    dialog.buttons.length === 2 && dialog.buttons.every(({ label }) => label.length <= MAX_INLINE_LABEL_LENGTH);
+    dialog.buttons.length === 2 &&
+    dialog.buttons.every(
+      ({ label }) => label.length <= MAX_INLINE_LABEL_LENGTH,
+    );
   return (
-    <View style={[styles.group, styles.alert, { backgroundColor: colors.separator }]}>
+    <View
+      style={[
+        styles.group,
+        styles.alert,
+        { backgroundColor: colors.separator },
+      ]}
+    >
       <DialogHeader dialog={dialog} />
-      <View style={[styles.buttons, { flexDirection: isInline ? 'row' : 'column-reverse' }]}>
+      <View
+        style={[
+          styles.buttons,
+          { flexDirection: isInline ? 'row' : 'column-reverse' },
+        ]}
+      >
         {dialog.buttons.map((button) => (
-          <DialogButtonView key={button.label} dialog={dialog} button={button} />
+          <DialogButtonView
+            key={button.label}
+            dialog={dialog}
+            button={button}
+          />
         ))}
       </View>
     </View>
@@ -86,14 +113,22 @@ function ActionSheetView({ dialog }: DialogProps): ReactElement {
 }
 
 /** Draws alerts and action sheets as iOS does. */
-export function DialogHost({ queue }: { queue: DialogQueue }): ReactElement | null {
+export function DialogHost({
+  queue,
+}: {
+  queue: DialogQueue;
+}): ReactElement | null {
   const { colors } = useTheme();
   const dialog = useStore(queue, (state) => state.dialogs[0]);
   if (!dialog) return null;
   return (
     <Modal transparent aria-label={dialog.title ?? 'Options'}>
       <View style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
-        {dialog.kind === 'alert' ? <AlertView dialog={dialog} /> : <ActionSheetView dialog={dialog} />}
+        {dialog.kind === 'alert' ? (
+          <AlertView dialog={dialog} />
+        ) : (
+          <ActionSheetView dialog={dialog} />
+        )}
       </View>
     </Modal>
   );
@@ -108,5 +143,10 @@ const styles = StyleSheet.create({
   title: { textAlign: 'center', fontWeight: '600' },
   message: { textAlign: 'center', fontSize: 13, lineHeight: 17 },
   buttons: { gap: 1 },
-  button: { flex: 1, justifyContent: 'center', paddingHorizontal: 8, outlineWidth: 0 },
+  button: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    outlineWidth: 0,
+  },
 });

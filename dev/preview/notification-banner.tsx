@@ -9,13 +9,20 @@ import { useSystemColors } from './system-colors';
 const POLL_INTERVAL_MILLISECONDS = 500;
 
 /** Shows the oldest delivered notification until it is opened, acted on or cleared. */
-export function NotificationBanner({ notifications }: { notifications: FakeNotifications }): ReactElement | null {
+export function NotificationBanner({
+  notifications,
+}: {
+  notifications: FakeNotifications;
+}): ReactElement | null {
   const colors = useSystemColors();
   const top = Math.max(useSafeAreaInsets().top, 8);
   const [notification, setNotification] = useState<LocalNotification>();
 
   useEffect(() => {
-    const timer = setInterval(() => setNotification(notifications.getDelivered()[0]), POLL_INTERVAL_MILLISECONDS);
+    const timer = setInterval(
+      () => setNotification(notifications.getDelivered()[0]),
+      POLL_INTERVAL_MILLISECONDS,
+    );
     return () => clearInterval(timer);
   }, [notifications]);
 
@@ -24,16 +31,32 @@ export function NotificationBanner({ notifications }: { notifications: FakeNotif
   const actions = [
     { label: 'Open', run: () => notifications.sendResponse(notification) },
     ...(notification.hasMarkPaidAction
-      ? [{ label: 'Mark paid', run: () => notifications.sendResponse(notification, 'markPaid') }]
+      ? [
+          {
+            label: 'Mark paid',
+            run: () => notifications.sendResponse(notification, 'markPaid'),
+          },
+        ]
       : []),
-    { label: 'Clear', run: () => notifications.clearDelivered([notification.id]) },
+    {
+      label: 'Clear',
+      run: () => notifications.clearDelivered([notification.id]),
+    },
   ];
 
   return (
-    <View role="status" aria-label="Notification" style={[styles.banner, { top, backgroundColor: colors.material }]}>
+    <View
+      role="status"
+      aria-label="Notification"
+      style={[styles.banner, { top, backgroundColor: colors.material }]}
+    >
       <View style={styles.texts}>
-        <Text style={[styles.title, { color: colors.label }]}>{notification.title}</Text>
-        <Text style={[styles.text, { color: colors.label }]}>{notification.body}</Text>
+        <Text style={[styles.title, { color: colors.label }]}>
+          {notification.title}
+        </Text>
+        <Text style={[styles.text, { color: colors.label }]}>
+          {notification.body}
+        </Text>
       </View>
       <View style={[styles.actions, { borderColor: colors.separator }]}>
         {actions.map(({ label, run }) => (
@@ -67,5 +90,10 @@ const styles = StyleSheet.create({
   title: { fontSize: 15, fontWeight: '600' },
   text: { fontSize: 15 },
   actions: { flexDirection: 'row', borderTopWidth: 1 },
-  action: { flex: 1, height: 44, alignItems: 'center', justifyContent: 'center' },
+  action: {
+    flex: 1,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -25,7 +25,10 @@ const WRITE_FAULTS: Record<PreviewOptions['writes'], Partial<SqlFaults>> = {
   full: { writeError: DISK_FULL_ERROR },
 };
 
-export function getSqlFaults({ reads, writes }: PreviewOptions): Partial<SqlFaults> {
+export function getSqlFaults({
+  reads,
+  writes,
+}: PreviewOptions): Partial<SqlFaults> {
   return { ...READ_FAULTS[reads], ...WRITE_FAULTS[writes] };
 }
 

@@ -6,7 +6,9 @@ const SESSION_KEY = 'previewOptions';
 
 /** One URL query parameter per field. docs/development.md describes them. */
 const optionsSchema = z.object({
-  data: z.enum(['empty', 'sample']).default(process.env.EXPO_PUBLIC_DATA === 'sample' ? 'sample' : 'empty'),
+  data: z
+    .enum(['empty', 'sample'])
+    .default(process.env.EXPO_PUBLIC_DATA === 'sample' ? 'sample' : 'empty'),
   today: z.string().refine(isLocalDate).optional(),
   time: z.iso.time().default('08:00'),
   region: z.enum(FAKE_REGIONS).default('US'),
@@ -15,8 +17,20 @@ const optionsSchema = z.object({
     .regex(/^\d+,\d+$/)
     .default('0,0'),
   notifications: z.enum(['undetermined', 'granted', 'denied']).optional(),
-  biometrics: z.enum(['faceId', 'touchId', 'passcode', 'none']).default('faceId'),
-  entitlements: z.enum(['succeed', 'refuse', 'fail', 'slow', 'restorable', 'active', 'absent']).default('succeed'),
+  biometrics: z
+    .enum(['faceId', 'touchId', 'passcode', 'none'])
+    .default('faceId'),
+  entitlements: z
+    .enum([
+      'succeed',
+      'refuse',
+      'fail',
+      'slow',
+      'restorable',
+      'active',
+      'absent',
+    ])
+    .default('succeed'),
   database: z.enum(['ok', 'unreadable', 'newer']).default('ok'),
   reads: z.enum(['ok', 'slow', 'hang', 'fail']).default('ok'),
   writes: z.enum(['ok', 'slow', 'fail', 'full']).default('ok'),
@@ -39,7 +53,9 @@ function consumePreviewOptions(): PreviewOptions {
 
   const result = optionsSchema.safeParse(Object.fromEntries(values));
   if (!result.success) {
-    throw new Error(`Invalid preview option:\n${z.prettifyError(result.error)}`);
+    throw new Error(
+      `Invalid preview option:\n${z.prettifyError(result.error)}`,
+    );
   }
   sessionStorage.setItem(SESSION_KEY, values.toString());
   window.history.replaceState(null, '', url);

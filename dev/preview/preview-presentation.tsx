@@ -1,7 +1,10 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { OverlayContainerContext, type WindowOverlayProps } from '../../src/components/window-overlay';
+import {
+  OverlayContainerContext,
+  type WindowOverlayProps,
+} from '../../src/components/window-overlay';
 import type { Presentation } from '../../src/features/app-shell/presentation';
 import type { FakeNotifications } from '../notifications.fake';
 import { DialogHost } from './dialog-host';
@@ -10,7 +13,9 @@ import { NotificationBanner } from './notification-banner';
 import { PreviewSheet, previewSheetOptions } from './preview-sheet';
 
 function PreviewOverlay({ children }: WindowOverlayProps): ReactElement {
-  return <View style={[StyleSheet.absoluteFill, styles.overlay]}>{children}</View>;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>{children}</View>
+  );
 }
 
 const overlayContainer = { Container: PreviewOverlay };
@@ -37,7 +42,9 @@ export function createPreviewPresentation({
     useLayoutEffect(() => onStarted(), []);
     return (
       <SafeAreaInsetsContext value={safeAreaInsets}>
-        <OverlayContainerContext value={overlayContainer}>{children}</OverlayContainerContext>
+        <OverlayContainerContext value={overlayContainer}>
+          {children}
+        </OverlayContainerContext>
         <NotificationBanner notifications={notifications} />
         <DialogHost queue={dialogQueue} />
       </SafeAreaInsetsContext>

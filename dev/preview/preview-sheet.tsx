@@ -14,12 +14,23 @@ export const previewSheetOptions: NativeStackNavigationOptions = {
 };
 
 /** Draws an iOS sheet: as high as its content, with a grabber, over the dimmed screen. */
-export function PreviewSheet({ children }: { children: ReactNode }): ReactElement {
+export function PreviewSheet({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + 10;
   return (
-    <View style={[styles.backdrop, { paddingTop, backgroundColor: colors.scrim }]}>
-      <Pressable role="button" aria-label="Dismiss sheet" onPress={closeScreen} style={StyleSheet.absoluteFill} />
+    <View
+      style={[styles.backdrop, { paddingTop, backgroundColor: colors.scrim }]}
+    >
+      <Pressable
+        role="button"
+        aria-label="Dismiss sheet"
+        onPress={closeScreen}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={[styles.sheet, { backgroundColor: colors.background }]}>
         {children}
         <View style={[styles.grabber, { backgroundColor: colors.outline }]} />

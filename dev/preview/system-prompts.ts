@@ -1,14 +1,28 @@
-import type { AuthenticationMethod, AuthenticationResult, Biometrics } from '../../src/services/biometrics';
+import type {
+  AuthenticationMethod,
+  AuthenticationResult,
+  Biometrics,
+} from '../../src/services/biometrics';
 import type { Dialogs } from '../../src/services/dialogs';
-import type { NotificationPermission, Notifications } from '../../src/services/notifications';
+import type {
+  NotificationPermission,
+  Notifications,
+} from '../../src/services/notifications';
 import type { FakeNotifications } from '../notifications.fake';
 
 const PERMISSION_KEY = 'notificationPermission';
 
-const METHOD_NAMES = { faceId: 'Face ID', touchId: 'Touch ID', passcode: 'Passcode' };
+const METHOD_NAMES = {
+  faceId: 'Face ID',
+  touchId: 'Touch ID',
+  passcode: 'Passcode',
+};
 
 /** Asks for the outcome of each authentication in an action sheet. */
-export function createPromptingBiometrics(method: AuthenticationMethod, dialogs: Dialogs): Biometrics {
+export function createPromptingBiometrics(
+  method: AuthenticationMethod,
+  dialogs: Dialogs,
+): Biometrics {
   return {
     getMethod: async () => method,
     async authenticate(promptMessage) {
@@ -32,11 +46,21 @@ export function createPromptingNotifications(
   dialogs: Dialogs,
   initialPermission?: NotificationPermission,
 ): Notifications {
-  const storedPermission = localStorage.getItem(PERMISSION_KEY) as NotificationPermission | null;
+  const storedPermission = localStorage.getItem(
+    PERMISSION_KEY,
+  ) as NotificationPermission | null;
   fake.permission = initialPermission ?? storedPermission ?? 'undetermined';
 
-  async function promptForPermission(title: string, message: string): Promise<void> {
-    const isAllowed = await dialogs.confirm({ title, message, confirmLabel: 'Allow', cancelLabel: 'Don’t Allow' });
+  async function promptForPermission(
+    title: string,
+    message: string,
+  ): Promise<void> {
+    const isAllowed = await dialogs.confirm({
+      title,
+      message,
+      confirmLabel: 'Allow',
+      cancelLabel: 'Don’t Allow',
+    });
     fake.permission = isAllowed ? 'granted' : 'denied';
     localStorage.setItem(PERMISSION_KEY, fake.permission);
   }
@@ -53,7 +77,10 @@ export function createPromptingNotifications(
       return fake.permission;
     },
     async openSystemSettings() {
-      await promptForPermission('Settings', 'Allow notifications from Dueline?');
+      await promptForPermission(
+        'Settings',
+        'Allow notifications from Dueline?',
+      );
       // Returning from Settings brings the app to the foreground.
       document.dispatchEvent(new Event('visibilitychange'));
     },

@@ -7,10 +7,16 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+    .flatMap((directory) =>
+      EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+    );
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) {
-    throw new Error(`CHROMIUM_PATH is not set, and PATH has none of: ${EXECUTABLE_NAMES.join(', ')}`);
+    throw new Error(
+      `CHROMIUM_PATH is not set, and PATH has none of: ${EXECUTABLE_NAMES.join(', ')}`,
+    );
   }
   return executablePath;
 }

@@ -39,7 +39,11 @@ export async function openPreview({
 }: OpenPreviewOptions = {}): Promise<Preview> {
   assert(serverUrl, 'Neither serverUrl nor PREVIEW_URL is set');
   const pageUrl = new URL(url, serverUrl);
-  const parameters = { today: '2027-01-10', insets: '59,34', ...previewOptions };
+  const parameters = {
+    today: '2027-01-10',
+    insets: '59,34',
+    ...previewOptions,
+  };
   for (const [name, value] of Object.entries(parameters)) {
     if (!pageUrl.searchParams.has(name)) pageUrl.searchParams.set(name, value);
   }
@@ -55,13 +59,17 @@ export async function openPreview({
     reducedMotion: 'reduce',
   });
   context.setDefaultTimeout(TIMEOUT_MILLISECONDS);
-  const close = (): Promise<void> => (sharedBrowser ? context : browser).close();
+  const close = (): Promise<void> =>
+    (sharedBrowser ? context : browser).close();
 
   const problems: string[] = [];
   context.on('console', (message) => {
-    if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
+    if (message.type() === 'error')
+      problems.push(`Console error: ${message.text()}`);
   });
-  context.on('weberror', (event) => problems.push(`Uncaught exception: ${event.error().stack}`));
+  context.on('weberror', (event) =>
+    problems.push(`Uncaught exception: ${event.error().stack}`),
+  );
   context.on('request', (request) => {
     const { protocol, host } = new URL(request.url());
     if (protocol.startsWith('http') && host !== pageUrl.host) {
@@ -72,16 +80,26 @@ export async function openPreview({
   try {
     const page = await context.newPage();
     await page.goto(pageUrl.href);
-    await page.locator('#root').getByText(/\S/).filter({ visible: true }).first().waitFor();
+    await page
+      .locator('#root')
+      .getByText(/\S/)
+      .filter({ visible: true })
+      .first()
+      .waitFor();
     return { page, problems, close };
   } catch (error) {
     await close();
-    throw new Error(`${pageUrl.href} did not render. ${problems.join('\n')}`, { cause: error });
+    throw new Error(`${pageUrl.href} did not render. ${problems.join('\n')}`, {
+      cause: error,
+    });
   }
 }
 
 /** Runs `journey` in a fresh preview, and fails when the preview reported a problem. */
-export async function runInPreview(options: OpenPreviewOptions, journey: (page: Page) => Promise<void>): Promise<void> {
+export async function runInPreview(
+  options: OpenPreviewOptions,
+  journey: (page: Page) => Promise<void>,
+): Promise<void> {
   const { page, problems, close } = await openPreview(options);
   try {
     await journey(page);

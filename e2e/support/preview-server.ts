@@ -21,7 +21,9 @@ export async function waitForPreview(url: string): Promise<void> {
   let page: Response | null;
   while (!(page = await fetch(url).catch(() => null))) {
     if (Date.now() > deadline) {
-      throw new Error(`${url} did not answer within ${START_TIMEOUT_MILLISECONDS} ms`);
+      throw new Error(
+        `${url} did not answer within ${START_TIMEOUT_MILLISECONDS} ms`,
+      );
     }
     await sleep(250);
   }
@@ -35,7 +37,8 @@ export async function waitForPreview(url: string): Promise<void> {
 
 /** Uses the server at `PREVIEW_URL`, or else runs `npm run dev` on a free port. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop() {} };
+  if (process.env.PREVIEW_URL)
+    return { url: process.env.PREVIEW_URL, stop() {} };
 
   const port = await findFreePort();
   const child = spawn('npm', ['run', 'dev', '--', '--port', String(port)], {

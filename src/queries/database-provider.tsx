@@ -7,7 +7,10 @@ import { createQueryClient, refreshQueries } from './query-client';
 type DatabaseProviderProps = { database: Database; children: ReactNode };
 
 /** Provides `database` and its query cache, and refreshes the cache after every commit. */
-export function DatabaseProvider({ database, children }: DatabaseProviderProps): ReactElement {
+export function DatabaseProvider({
+  database,
+  children,
+}: DatabaseProviderProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(

@@ -18,7 +18,9 @@ export function createQueryClient(): QueryClient {
 /** Discards everything that was read before a commit. */
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   // A query that no screen shows is removed, so that a form never opens with values from before the commit.
-  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  queryClient.removeQueries({
+    predicate: (query) => query.getObserversCount() === 0,
+  });
   // Invalidation does not restart a first read that is in progress.
   await queryClient.cancelQueries();
   await queryClient.invalidateQueries();

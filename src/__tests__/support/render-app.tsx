@@ -13,7 +13,9 @@ const openConnections = [];
 
 afterEach(async () => {
   jest.useRealTimers();
-  await Promise.all(openConnections.splice(0).map((connection) => connection.close()));
+  await Promise.all(
+    openConnections.splice(0).map((connection) => connection.close()),
+  );
 });
 
 /**
@@ -35,14 +37,17 @@ export async function renderApp({
   services: serviceOverrides,
   routes = {},
 } = {}) {
-  const connection = await openNodeSqlConnection();
+  const connection = openNodeSqlConnection();
   openConnections.push(connection);
   const sqlFaults = createSqlFaults();
 
   const services = {
     ...createFakeServices(`${today}T${time}`),
     // An in-memory database lasts only as long as its connection, so the app cannot close it.
-    openSqlConnection: async () => ({ ...injectSqlFaults(connection, sqlFaults), close: async () => {} }),
+    openSqlConnection: async () => ({
+      ...injectSqlFaults(connection, sqlFaults),
+      close: async () => {},
+    }),
     ...serviceOverrides,
   };
 
@@ -61,7 +66,10 @@ export async function renderApp({
   }
 
   async function launch(initialUrl) {
-    renderRouter({ appDir: 'app', overrides: routes }, { initialUrl, wrapper: Wrapper });
+    renderRouter(
+      { appDir: 'app', overrides: routes },
+      { initialUrl, wrapper: Wrapper },
+    );
     await flushUpdates();
   }
 
@@ -82,8 +90,10 @@ export async function renderApp({
     /** Opens a link while the app is running. */
     openUrl: (href) => runAndFlush(() => router.navigate(href)),
     /** Presses a button of the open alert or action sheet. */
-    answerDialog: (buttonLabel) => runAndFlush(() => services.dialogs.pressButton(buttonLabel)),
-    setAppStatus: (status) => runAndFlush(() => services.appState.setStatus(status)),
+    answerDialog: (buttonLabel) =>
+      runAndFlush(() => services.dialogs.pressButton(buttonLabel)),
+    setAppStatus: (status) =>
+      runAndFlush(() => services.appState.setStatus(status)),
     /** Sends the app to the background and brings it back at `localTime`, such as `2027-02-01T09:00`. */
     async resumeAt(localTime) {
       await app.setAppStatus('background');
@@ -92,9 +102,17 @@ export async function renderApp({
     },
   };
 
-  if (settings) await services.settingsStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  if (settings)
+    await services.settingsStorage.setItem(
+      SETTINGS_KEY,
+      JSON.stringify(settings),
+    );
   if (seed) {
-    const { database } = await openDatabase({ connection, clock: services.clock, createId: services.createId });
+    const { database } = await openDatabase({
+      connection,
+      clock: services.clock,
+      createId: services.createId,
+    });
     await seed(database, app);
   }
   await launch(url);

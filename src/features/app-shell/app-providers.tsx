@@ -5,7 +5,11 @@ import { useAppFonts } from '../../components/use-app-fonts';
 import { DatabaseProvider } from '../../queries/database-provider';
 import type { Services } from '../../services/services';
 import { StoresProvider } from '../../stores/stores-provider';
-import { nativePresentation, type Presentation, PresentationContext } from './presentation';
+import {
+  nativePresentation,
+  type Presentation,
+  PresentationContext,
+} from './presentation';
 import { startApp, type StartupResult } from './start-app';
 import { StartupErrorScreen } from './startup-error-screen';
 import { SystemChrome } from './system-chrome';
@@ -33,7 +37,11 @@ export function AppProviders({
 
   return (
     // The key recreates the stores after a successful retry, which may have loaded other settings.
-    <StoresProvider key={String(startup.ok)} services={services} initialSettings={startup.settings}>
+    <StoresProvider
+      key={String(startup.ok)}
+      services={services}
+      initialSettings={startup.settings}
+    >
       <SystemChrome />
       <GestureHandlerRootView>
         {startup.ok ? (
@@ -43,7 +51,10 @@ export function AppProviders({
             </PresentationContext>
           </DatabaseProvider>
         ) : (
-          <StartupErrorScreen reason={startup.reason} onRetry={() => startApp(services).then(setStartup)} />
+          <StartupErrorScreen
+            reason={startup.reason}
+            onRetry={() => startApp(services).then(setStartup)}
+          />
         )}
       </GestureHandlerRootView>
     </StoresProvider>

@@ -5,7 +5,11 @@ import { useTheme } from '../../components/use-theme';
 import { useHideSplashScreen } from './use-hide-splash-screen';
 
 /** Fills the window with an error that replaces the navigator, so it depends on no navigation context. */
-export function FatalErrorFrame({ children }: { children: ReactNode }): ReactElement {
+export function FatalErrorFrame({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const { colors } = useTheme();
   useHideSplashScreen();
 

@@ -11,7 +11,10 @@ export function NotFoundScreen(): ReactElement {
         icon={Unlink}
         title="Nothing at this link"
         message="It may be mistyped or out of date. Your bills are right where you left them."
-        action={{ label: 'Go to Overview', onPress: () => router.dismissTo('/') }}
+        action={{
+          label: 'Go to Overview',
+          onPress: () => router.dismissTo('/'),
+        }}
       />
     </Screen>
   );

@@ -1,5 +1,10 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
-import { type ComponentType, createContext, Fragment, type ReactNode } from 'react';
+import {
+  type ComponentType,
+  createContext,
+  Fragment,
+  type ReactNode,
+} from 'react';
 import { sheetScreenOptions } from '../../components/header-options';
 
 type Container = ComponentType<{ children: ReactNode }>;

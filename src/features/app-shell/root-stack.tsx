@@ -1,6 +1,9 @@
 import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import { type ReactElement, useContext } from 'react';
-import { modalScreenOptions, useStackScreenOptions } from '../../components/header-options';
+import {
+  modalScreenOptions,
+  useStackScreenOptions,
+} from '../../components/header-options';
 import { PresentationContext } from './presentation';
 import { getRouteKind, type RouteKind } from './route-kind';
 
@@ -22,7 +25,11 @@ export function RootStack(): ReactElement {
         ...optionsByKind[getRouteKind(route.name)],
       })}
       screenLayout={({ route, children }) =>
-        getRouteKind(route.name) === 'sheet' ? <SheetContainer>{children}</SheetContainer> : children
+        getRouteKind(route.name) === 'sheet' ? (
+          <SheetContainer>{children}</SheetContainer>
+        ) : (
+          children
+        )
       }
     />
   );

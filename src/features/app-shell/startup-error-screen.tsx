@@ -5,7 +5,10 @@ import { EmptyState } from '../../components/empty-state';
 import { FatalErrorFrame } from './fatal-error-frame';
 import type { StartupFailureReason } from './start-app';
 
-const CONTENT: Record<StartupFailureReason, ComponentProps<typeof EmptyState>> = {
+const CONTENT: Record<
+  StartupFailureReason,
+  ComponentProps<typeof EmptyState>
+> = {
   newerVersion: {
     icon: CircleArrowUp,
     title: 'Update Dueline',
@@ -26,7 +29,10 @@ type StartupErrorScreenProps = {
   onRetry: () => Promise<void>;
 };
 
-export function StartupErrorScreen({ reason, onRetry }: StartupErrorScreenProps): ReactElement {
+export function StartupErrorScreen({
+  reason,
+  onRetry,
+}: StartupErrorScreenProps): ReactElement {
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function retryStartup(): Promise<void> {
@@ -40,7 +46,10 @@ export function StartupErrorScreen({ reason, onRetry }: StartupErrorScreenProps)
     <FatalErrorFrame>
       <EmptyState
         {...CONTENT[reason]}
-        action={{ label: isRetrying ? 'Opening…' : 'Try again', onPress: retryStartup }}
+        action={{
+          label: isRetrying ? 'Opening…' : 'Try again',
+          onPress: retryStartup,
+        }}
       />
     </FatalErrorFrame>
   );

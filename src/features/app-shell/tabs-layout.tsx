@@ -21,8 +21,14 @@ type TabContentProps = { routeKey: string; children: ReactNode };
 
 /** Only the selected tab refetches after a write. It also does so under a sheet, where it is visible but not focused. */
 function TabContent({ routeKey, children }: TabContentProps): ReactElement {
-  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
-  return <QuerySubscriptionContext value={isSelected}>{children}</QuerySubscriptionContext>;
+  const isSelected = useNavigationState(
+    (state) => state.routes[state.index]?.key === routeKey,
+  );
+  return (
+    <QuerySubscriptionContext value={isSelected}>
+      {children}
+    </QuerySubscriptionContext>
+  );
 }
 
 export function TabsLayout(): ReactElement {
@@ -30,7 +36,9 @@ export function TabsLayout(): ReactElement {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <TabContent routeKey={route.key}>{children}</TabContent>}
+      screenLayout={({ route, children }) => (
+        <TabContent routeKey={route.key}>{children}</TabContent>
+      )}
     >
       {TABS.map(({ name, title, TabIcon }) => (
         <Tabs.Screen
@@ -38,7 +46,9 @@ export function TabsLayout(): ReactElement {
           name={name}
           options={{
             title,
-            tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
+            tabBarIcon: ({ color, size }) => (
+              <TabIcon color={color} size={size} />
+            ),
           }}
         />
       ))}
