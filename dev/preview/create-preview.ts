@@ -100,7 +100,9 @@ export function createPreview(options: PreviewOptions): {
     appearance: browserAppearance,
     biometrics: createPromptingBiometrics(options.biometrics, dialogs),
     widgetBridge: createFakeWidgetBridge(),
-    syncStore: createFakeCloud().connectDevice(),
+    syncStore: Object.assign(createFakeCloud().connectDevice(), {
+      condition: options.cloud,
+    }),
     entitlements: createPreviewEntitlements(options),
   };
 

@@ -31,6 +31,18 @@ const optionsSchema = z.object({
       'absent',
     ])
     .default('succeed'),
+  cloud: z
+    .enum([
+      'online',
+      'offline',
+      'signedOut',
+      'accountUnavailable',
+      'rateLimited',
+      'quotaFull',
+      'partialFailure',
+      'responseLost',
+    ])
+    .default('online'),
   database: z.enum(['ok', 'unreadable', 'newer']).default('ok'),
   reads: z.enum(['ok', 'slow', 'hang', 'fail']).default('ok'),
   writes: z.enum(['ok', 'slow', 'fail', 'full']).default('ok'),

@@ -68,7 +68,9 @@ export async function openPreview({
       problems.push(`Console error: ${message.text()}`);
   });
   context.on('weberror', (event) =>
-    problems.push(`Uncaught exception: ${event.error().stack}`),
+    problems.push(
+      `Uncaught exception: ${event.error().stack || event.error()}`,
+    ),
   );
   context.on('request', (request) => {
     const { protocol, host } = new URL(request.url());

@@ -13,7 +13,7 @@ const CONTENT: Record<
     icon: CircleArrowUp,
     title: 'Update Dueline',
     message:
-      'Your bills were saved by a newer version of Dueline. They haven’t been changed. Update the app in the App Store to open them.',
+      'A newer version of Dueline saved your bills. They’re safe and unchanged. Get the update from the App Store to open them.',
   },
   unreadable: {
     icon: DatabaseIcon,
