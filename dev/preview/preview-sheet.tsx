@@ -13,17 +13,20 @@ export const previewSheetOptions: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
-/** Draws an iOS sheet: as high as its content, with a grabber, over the dimmed screen. */
+/** Draws an iOS sheet: as high as its content plus the bottom inset, with a grabber, over the dimmed screen. */
 export function PreviewSheet({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
   const { colors } = useTheme();
-  const paddingTop = useSafeAreaInsets().top + 10;
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <View
-      style={[styles.backdrop, { paddingTop, backgroundColor: colors.scrim }]}
+      style={[
+        styles.backdrop,
+        { paddingTop: top + 10, backgroundColor: colors.scrim },
+      ]}
     >
       <Pressable
         role="button"
@@ -31,7 +34,12 @@ export function PreviewSheet({
         onPress={closeScreen}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.sheet, { backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.sheet,
+          { paddingBottom: bottom, backgroundColor: colors.background },
+        ]}
+      >
         {children}
         <View style={[styles.grabber, { backgroundColor: colors.outline }]} />
       </View>
