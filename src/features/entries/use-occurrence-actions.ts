@@ -1,0 +1,51 @@
+import {
+  type OccurrenceKey,
+  skipOccurrence,
+  unskipOccurrence,
+} from '../../db/occurrences';
+import { markOccurrencePaid, type PaymentOptions } from '../../db/payments';
+import type { Occurrence } from '../../lib/schedules/occurrences';
+import { useWrite, type WriteResult } from '../../queries/use-write';
+import { useToday } from '../../stores/device-store';
+import { LABELS_BY_KIND } from './entry-labels';
+
+type OccurrenceActions = {
+  markPaid(payment?: Omit<PaymentOptions, 'today'>): Promise<WriteResult<void>>;
+  skip(): Promise<WriteResult<void>>;
+  unskip(): Promise<WriteResult<void>>;
+  isPending: boolean;
+};
+
+export function getOccurrenceKey({
+  schedule,
+  occurrenceDate,
+}: Occurrence): OccurrenceKey {
+  return { scheduleId: schedule.id, occurrenceDate };
+}
+
+/** The writes that settle `occurrence`. Each shows a toast with Undo. */
+export function useOccurrenceActions(
+  occurrence: Occurrence,
+): OccurrenceActions {
+  const today = useToday();
+  const { write, isPending } = useWrite();
+  const key = getOccurrenceKey(occurrence);
+  const { name, kind } = occurrence.schedule;
+
+  return {
+    markPaid: (payment) =>
+      write(
+        (database) => markOccurrencePaid(database, key, { ...payment, today }),
+        { successMessage: `${name} ${LABELS_BY_KIND[kind].markedPaid}` },
+      ),
+    skip: () =>
+      write((database) => skipOccurrence(database, key, today), {
+        successMessage: `${name} skipped`,
+      }),
+    unskip: () =>
+      write((database) => unskipOccurrence(database, key, today), {
+        successMessage: `${name} is no longer skipped`,
+      }),
+    isPending,
+  };
+}
