@@ -44,11 +44,12 @@ export function* scaleProgress<Result>(
 export function* mapInSlices<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result,
+  sliceSize = ITEMS_PER_SLICE,
 ): SlicedTask<Result[]> {
   const results: Result[] = [];
-  for (let start = 0; start < items.length; start += ITEMS_PER_SLICE) {
+  for (let start = 0; start < items.length; start += sliceSize) {
     if (start > 0) yield start / items.length;
-    const slice = items.slice(start, start + ITEMS_PER_SLICE);
+    const slice = items.slice(start, start + sliceSize);
     results.push(...slice.map((item) => mapItem(item)));
   }
   return results;

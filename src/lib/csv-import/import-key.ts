@@ -12,6 +12,14 @@ export function getContentKey(payment: PaymentContent): string {
   return `${date}|${kind}|${currency}|${amountMinor}|${normalizeSearchText(name)}`;
 }
 
+/** A subscription is the same one after its date or its price has changed. */
+export function getSubscriptionKey({
+  currency,
+  name,
+}: Pick<PaymentContent, 'currency' | 'name'>): string {
+  return `${currency}|${normalizeSearchText(name)}`;
+}
+
 /** Returns a function that appends an ordinal to each key, so that identical rows of one file get different keys. */
 export function createKeySequencer(): (key: string) => string {
   const countByKey = new Map<string, number>();

@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '../search-text';
 import { mapInSlices, scaleProgress, type SlicedTask } from '../sliced-task';
 import { resolveAmount } from './amount-cells';
 import { createCellReader, detectMapping, detectSource } from './columns';
@@ -8,7 +7,11 @@ import {
   resolveKind,
 } from './conventions';
 import { resolveDate } from './date-cells';
-import { createKeySequencer, getContentKey } from './import-key';
+import {
+  createKeySequencer,
+  getContentKey,
+  getSubscriptionKey,
+} from './import-key';
 import {
   getCell,
   type ScanContext,
@@ -64,10 +67,9 @@ function createRowBuilder(
     const { amountMinor } = amount;
     const text = readRowText(cells, mapping, source);
     const sourceId = (source === 'dueline' && readId(cells)) || null;
-    // A subscription is the same one after its date or its price has changed.
     const key =
       source === 'wallos'
-        ? `${currency}|${normalizeSearchText(text.name)}`
+        ? getSubscriptionKey({ currency, name: text.name })
         : (sourceId ??
           getContentKey({
             date,

@@ -43,7 +43,7 @@ export function readRowText(
 ): RowText {
   function readText(role: ColumnRole): string {
     const cell = cells[mapping[role] ?? -1] ?? '';
-    if (cell.trim() === '') return '';
+    if (cell === '') return '';
     if (source === 'dueline') {
       return unescapeFormula(role === 'note' ? cell : cell.trim());
     }
