@@ -1,0 +1,257 @@
+import { sumNumbers } from '../arrays';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getDayOfMonth,
+  type LocalDate,
+} from '../local-date';
+import type { IntervalUnit } from '../records';
+import {
+  createDateSequence,
+  type DateSequence,
+  hasDistinctMonthDays,
+  type RecurrencePattern,
+} from '../recurrence';
+
+export type Frequency = {
+  intervalUnit: IntervalUnit;
+  intervalCount: number;
+  isTwiceMonthly?: true;
+  periodDays: number;
+  /** How far a payment may be from its due date. */
+  toleranceDays: number;
+  /** Fewer payments would fit by chance too often. */
+  minPaymentCount: number;
+};
+
+export type Match<Payment> = {
+  payment: Payment;
+  index: number;
+  driftDays: number;
+};
+
+/** The latest unbroken run of payments that follow a pattern. */
+export type DateFit<Payment> = {
+  frequency: Frequency;
+  pattern: RecurrencePattern;
+  sequence: DateSequence;
+  /** Earliest first, one per occurrence. `index` is the occurrence's in `sequence`. */
+  matches: Match<Payment>[];
+};
+
+type Dated = { date: LocalDate };
+
+function defineFrequency(
+  intervalCount: number,
+  intervalUnit: IntervalUnit,
+  limits: Pick<Frequency, 'periodDays' | 'toleranceDays' | 'minPaymentCount'>,
+): Frequency {
+  return { intervalUnit, intervalCount, ...limits };
+}
+
+// On an equal fit, the earlier frequency wins.
+const FREQUENCIES: Frequency[] = [
+  defineFrequency(1, 'month', {
+    periodDays: 30,
+    toleranceDays: 5,
+    minPaymentCount: 3,
+  }),
+  defineFrequency(1, 'week', {
+    periodDays: 7,
+    toleranceDays: 2,
+    minPaymentCount: 5,
+  }),
+  defineFrequency(2, 'week', {
+    periodDays: 14,
+    toleranceDays: 3,
+    minPaymentCount: 4,
+  }),
+  {
+    ...defineFrequency(1, 'month', {
+      periodDays: 15,
+      toleranceDays: 3,
+      minPaymentCount: 5,
+    }),
+    isTwiceMonthly: true,
+  },
+  defineFrequency(4, 'week', {
+    periodDays: 28,
+    toleranceDays: 2,
+    minPaymentCount: 5,
+  }),
+  defineFrequency(2, 'month', {
+    periodDays: 61,
+    toleranceDays: 5,
+    minPaymentCount: 3,
+  }),
+  defineFrequency(3, 'month', {
+    periodDays: 91,
+    toleranceDays: 7,
+    minPaymentCount: 3,
+  }),
+  defineFrequency(6, 'month', {
+    periodDays: 183,
+    toleranceDays: 7,
+    minPaymentCount: 3,
+  }),
+  defineFrequency(1, 'year', {
+    periodDays: 365,
+    toleranceDays: 7,
+    minPaymentCount: 2,
+  }),
+];
+const RECENT_PAYMENT_COUNT = 12;
+const MAX_CONSECUTIVE_MISSES = 2;
+/** Of a run's occurrences, and of the payee's recent payments, at least this share must match. */
+const MIN_MATCH_RATIO = 0.75;
+/** Random dates drift by half the tolerance on average, and a bill by less. */
+const MAX_MEAN_DRIFT_RATIO = 0.5;
+/** A run of this length is no coincidence, whatever its drift. */
+const LONG_RUN_LENGTH = 12;
+const MIN_WINDOW_PERIOD_COUNT = 6;
+const MIN_WINDOW_DAYS = 180;
+
+/** The lower of the two middle values when their count is even. */
+export function getMedian(values: readonly number[]): number {
+  const sortedValues = [...values].sort((left, right) => left - right);
+  return sortedValues[Math.floor((values.length - 1) / 2)]!;
+}
+
+/** A pattern through each recent payment, starting before the first of `payments`. */
+function listPatterns(
+  payments: readonly Dated[],
+  frequency: Frequency,
+): RecurrencePattern[] {
+  const { intervalUnit, intervalCount, isTwiceMonthly, periodDays } = frequency;
+  const anchors = payments.slice(-RECENT_PAYMENT_COUNT).map(({ date }) => date);
+  const spanDays = countDaysBetween(payments[0]!.date, anchors.at(-1)!);
+  const stepCount = Math.ceil(spanDays / periodDays) + 2;
+  if (intervalUnit === 'week') {
+    return anchors.map((anchor) => ({
+      intervalUnit,
+      intervalCount,
+      startDate: addDays(anchor, -stepCount * periodDays),
+      monthDays: null,
+    }));
+  }
+
+  const monthStep = intervalUnit === 'year' ? 12 : intervalCount;
+  return anchors.flatMap((anchor, index) => {
+    const dates = isTwiceMonthly ? [anchor, anchors.at(index - 1)!] : [anchor];
+    const monthDays = dates
+      .map(getDayOfMonth)
+      .sort((left, right) => left - right);
+    if (monthDays[0] === monthDays[1] || !hasDistinctMonthDays(monthDays))
+      return [];
+    const startDate = addMonths(anchor, -stepCount * monthStep);
+    return { intervalUnit, intervalCount, startDate, monthDays };
+  });
+}
+
+function matchNearestOccurrence<Payment extends Dated>(
+  payment: Payment,
+  sequence: DateSequence,
+): Match<Payment> {
+  const nextIndex = sequence.countDatesBefore(payment.date);
+  const earlyDays = countDaysBetween(payment.date, sequence.getDate(nextIndex));
+  const lateDays = countDaysBetween(
+    sequence.getDate(nextIndex - 1),
+    payment.date,
+  );
+  return lateDays <= earlyDays
+    ? { payment, index: nextIndex - 1, driftDays: lateDays }
+    : { payment, index: nextIndex, driftDays: earlyDays };
+}
+
+function matchLatestRun<Payment extends Dated>(
+  payments: readonly Payment[],
+  sequence: DateSequence,
+  toleranceDays: number,
+): Match<Payment>[] {
+  let run: Match<Payment>[] = [];
+  for (const payment of payments) {
+    const match = matchNearestOccurrence(payment, sequence);
+    if (match.driftDays > toleranceDays) continue;
+
+    const previous = run.at(-1);
+    if (
+      !previous ||
+      match.index - previous.index > MAX_CONSECUTIVE_MISSES + 1
+    ) {
+      run = [match];
+    } else if (match.index > previous.index) {
+      run.push(match);
+    } else if (match.driftDays < previous.driftDays) {
+      run[run.length - 1] = match;
+    }
+  }
+  return run;
+}
+
+function sumDrift({ matches }: DateFit<unknown>): number {
+  return sumNumbers(matches.map(({ driftDays }) => driftDays));
+}
+
+function isRegular(fit: DateFit<Dated>, payments: readonly Dated[]): boolean {
+  const { matches, frequency } = fit;
+  if (matches.length < frequency.minPaymentCount) return false;
+
+  const first = matches[0]!;
+  const last = matches.at(-1)!;
+  const occurrenceCount = last.index - first.index + 1;
+  // A few trips to a shop line up by chance, so the payments before a short run count against it.
+  const windowDays = Math.max(
+    countDaysBetween(first.payment.date, last.payment.date),
+    MIN_WINDOW_PERIOD_COUNT * frequency.periodDays,
+    MIN_WINDOW_DAYS,
+  );
+  const windowStart = addDays(last.payment.date, -windowDays);
+  const recentCount = payments.filter(({ date }) => date >= windowStart).length;
+  return (
+    matches.length >= occurrenceCount * MIN_MATCH_RATIO &&
+    matches.length >= recentCount * MIN_MATCH_RATIO &&
+    (matches.length >= LONG_RUN_LENGTH ||
+      sumDrift(fit) <=
+        matches.length * frequency.toleranceDays * MAX_MEAN_DRIFT_RATIO)
+  );
+}
+
+/** `payments` are one payee's, earliest first. Returns null when their dates are irregular. */
+export function fitDates<Payment extends Dated>(
+  payments: readonly Payment[],
+): DateFit<Payment> | null {
+  if (payments.length < 2) return null;
+
+  const recentPayments = payments.slice(-RECENT_PAYMENT_COUNT);
+  const medianGap = getMedian(
+    recentPayments
+      .slice(1)
+      .map(({ date }, index) =>
+        countDaysBetween(recentPayments[index]!.date, date),
+      ),
+  );
+  const fits = FREQUENCIES.filter(
+    ({ periodDays, toleranceDays }) =>
+      Math.abs(medianGap - periodDays) <= toleranceDays + 1,
+  ).flatMap((frequency) =>
+    listPatterns(payments, frequency).map((pattern) => {
+      const sequence = createDateSequence(pattern);
+      const matches = matchLatestRun(
+        payments,
+        sequence,
+        frequency.toleranceDays,
+      );
+      return { frequency, pattern, sequence, matches };
+    }),
+  );
+  return (
+    fits
+      .filter((fit) => isRegular(fit, payments))
+      .sort(
+        (left, right) =>
+          right.matches.length - left.matches.length ||
+          sumDrift(left) - sumDrift(right),
+      )[0] ?? null
+  );
+}
