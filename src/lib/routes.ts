@@ -44,6 +44,8 @@ export type TransactionListParameters = {
   currency: CurrencyCode;
   kind: Kind;
   categoryId?: string;
+  /** The segment to open on. Defaults to `paid`, unless that is empty. */
+  segment?: 'paid' | 'projected';
 };
 
 export const ALL_BILLS_ROUTE = '/bills';
