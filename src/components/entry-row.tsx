@@ -16,6 +16,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 import { useFormatAmount } from './use-format-amount';
 import { useIsLargeText } from './use-is-large-text';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 import { useTheme } from './use-theme';
 
 /**
@@ -96,6 +97,7 @@ export function EntryRow({
   const { colors } = useTheme();
   const formatAmount = useFormatAmount();
   const isStacked = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const isSkipped = variant === 'skipped';
   const rowStyle = [styles.row, getVariantStyle(variant, colors)];
 
@@ -110,6 +112,11 @@ export function EntryRow({
     ? labelParts.join(', ')
     : undefined;
 
+  const caption = amountCaption ? (
+    <Text variant="caption" color="textSecondary">
+      {amountCaption}
+    </Text>
+  ) : null;
   const content = (
     <>
       {(leading || category) && (
@@ -135,12 +142,9 @@ export function EntryRow({
               {subtitle}
             </Text>
           ) : null}
+          {isNarrow && caption}
         </View>
-        {amountCaption ? (
-          <Text variant="caption" color="textSecondary">
-            {amountCaption}
-          </Text>
-        ) : null}
+        {!isNarrow && caption}
         {amount && (
           <Amount
             {...amount}

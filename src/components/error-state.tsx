@@ -10,7 +10,7 @@ type ErrorStateProps = {
 
 export function ErrorState({
   title = 'Couldn’t load this',
-  message = 'Nothing you saved has changed. Please try again.',
+  message = 'Nothing you saved has changed.',
   onRetry,
 }: ErrorStateProps): ReactElement {
   return (

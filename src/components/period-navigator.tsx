@@ -10,6 +10,7 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 type PeriodNavigatorProps = {
   title: string;
@@ -35,10 +36,11 @@ export function PeriodNavigator({
   onToday,
   disclosure,
 }: PeriodNavigatorProps): ReactElement {
+  const isDense = useIsNarrowWindow() && onToday !== undefined;
   const titleText = (
     <Text
       role={disclosure ? undefined : 'heading'}
-      variant="section"
+      variant={isDense ? 'control' : 'section'}
       align="center"
       maxFontSizeMultiplier={1.4}
       style={styles.shrink}

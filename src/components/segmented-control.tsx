@@ -4,6 +4,7 @@ import { useServices } from '../stores/services-context';
 import { radii, shadows, sizes, spacing } from '../theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 import { useTheme } from './use-theme';
 
 type SegmentedControlProps<Value> = {
@@ -25,6 +26,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const isDense = useIsNarrowWindow() && options.length > 3;
 
   function selectValue(nextValue: Value): void {
     if (nextValue === value) return;
@@ -69,6 +71,7 @@ export function SegmentedControl<Value extends string | number>({
                 numberOfLines={1}
                 adjustsFontSizeToFit={!isCompact}
                 maxFontSizeMultiplier={1.3}
+                style={isDense && styles.denseLabel}
               >
                 {option.label}
               </Text>
@@ -102,5 +105,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
   },
+  denseLabel: { fontSize: 12 },
   compactPill: { paddingHorizontal: spacing.card },
 });

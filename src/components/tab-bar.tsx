@@ -5,6 +5,7 @@ import { radii, shadows, sizes, spacing } from '../theme';
 import { useTabBarOffset } from './content-insets';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 import { useTheme } from './use-theme';
 
 /** The floating pill. Each tab supplies `title` and `tabBarIcon` in its options. */
@@ -15,6 +16,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const bottom = useTabBarOffset();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View style={[styles.container, { bottom }]}>
@@ -65,6 +67,7 @@ export function TabBar({
                 color={color}
                 numberOfLines={1}
                 allowFontScaling={false}
+                style={isNarrow && styles.narrowLabel}
               >
                 {title}
               </Text>
@@ -93,6 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     boxShadow: shadows.floating,
   },
+  narrowLabel: { fontSize: 10 },
   tab: {
     flex: 1,
     alignItems: 'center',

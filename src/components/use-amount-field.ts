@@ -50,7 +50,7 @@ export function useAmountField({
       keyboardType: 'decimal-pad',
       maxLength: MAX_TEXT_LENGTH,
       autoCorrect: false,
-      selectTextOnFocus: true,
+      selectTextOnFocus: value !== '',
       onFocus: () => setIsFocused(true),
       onBlur: () => {
         setIsFocused(false);
