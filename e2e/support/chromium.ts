@@ -22,5 +22,9 @@ function findChromium(): string {
 }
 
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium() });
+  // Without a GPU, Chromium emulates one, which is slower than software rendering.
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu'],
+  });
 }
