@@ -32,6 +32,8 @@ export type PlanEditorParameters = {
   categoryId?: string;
   date?: LocalDate;
   note?: string;
+  /** The id for the new plan, unless a schedule has it. The Entry Editor below closes itself once that plan exists. */
+  draftId?: string;
   /** Replaces this saved transaction with the plan. */
   convertedTransactionId?: string;
   /** Edits this plan. */

@@ -76,6 +76,24 @@ describe('changing the amount', () => {
     expect(await readUnpaid(database, id)).toHaveLength(8);
   });
 
+  it('replaces "Change this one" on a one-off', async () => {
+    const scheduleId = await addBill(database, { occurrenceCount: 1 });
+    const key = { scheduleId, occurrenceDate: '2027-01-01' };
+    await overrideOccurrence(
+      database,
+      key,
+      { amountMinor: 5000, date: '2027-01-01' },
+      TODAY,
+    );
+    await changeTerms(scheduleId, {
+      effectiveDate: '2027-01-01',
+      amountMinor: 6000,
+    });
+    expect(await readUnpaid(database, scheduleId)).toEqual([
+      ['2027-01-01', 6000],
+    ]);
+  });
+
   it('keeps no earlier term when a typo is fixed from the first date', async () => {
     const id = await addBill(database);
     await changeTerms(id, { effectiveDate: '2027-01-01', amountMinor: 5 });

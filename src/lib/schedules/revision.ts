@@ -6,6 +6,7 @@ import type {
   Schedule,
   Transaction,
 } from '../records';
+import { isOneOff } from './descriptions';
 import { buildOverrideDraft } from './drafts';
 import { getLastIndex } from './index-ranges';
 import {
@@ -179,6 +180,14 @@ function changeTerms(ledger: Ledger, change: TermChange): RevisionResult {
   if (changesDates && hasSameFrequency(previousTerm, changedTerm)) {
     schedule = preserveLength(schedule, ledger.series.length);
     overrides = followDateChange(ledger, schedule, effectiveDate);
+  }
+  // A one-off's only occurrence is the bill itself, so the edit replaces "Change this one".
+  if (isOneOff(ledger.schedule)) {
+    overrides = overrides.filter(
+      ({ action }) =>
+        !(action === 'amountChange' && change.amountMinor !== undefined) &&
+        !(action === 'move' && firstDate !== undefined),
+    );
   }
   return {
     ok: true,
