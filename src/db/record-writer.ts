@@ -30,6 +30,11 @@ export type RecordWriter = {
     recordType: Type,
     drafts: readonly Draft<RecordByType[Type]>[],
   ): Promise<void>;
+  /** Inserts and queues a tombstone for each id that has neither a record nor a tombstone. */
+  insertAbsentTombstones(
+    recordType: RecordType,
+    ids: readonly string[],
+  ): Promise<void>;
   /** Stores versions from the cloud as they are, without stamping or queueing them. */
   storeRemoteVersions<Type extends RecordType>(
     recordType: Type,
@@ -49,6 +54,10 @@ function toLiveRecord<Type extends RecordType>(
   version: RecordVersion<Type> | undefined,
 ): RecordByType[Type] | null {
   return version && !isTombstone(version) ? version : null;
+}
+
+function isUneditedAutopayPayment(record: object | undefined): boolean {
+  return !!record && 'createdVia' in record && record.createdVia === 'autopay';
 }
 
 export async function selectVersionsByIds<Type extends RecordType>(
@@ -161,9 +170,16 @@ export function createRecordWriter(
 
   return {
     saveRecords: (recordType, drafts) =>
-      writeVersions(recordType, drafts, true, (draft, previous) =>
-        stampDraft(draft, getNextTimestamp(now, previous?.updatedAt)),
-      ),
+      writeVersions(recordType, drafts, true, (draft, previous) => {
+        // A payment that stays automatic advances by 1 ms, so it still loses to an edit on another device.
+        const staysAutomatic =
+          isUneditedAutopayPayment(draft) && isUneditedAutopayPayment(previous);
+        const earliest = staysAutomatic ? LOWEST_TIMESTAMP : now;
+        return stampDraft(
+          draft,
+          getNextTimestamp(earliest, previous?.updatedAt),
+        );
+      }),
     deleteRecords: (recordType, ids) =>
       writeVersions(
         recordType,
@@ -181,6 +197,14 @@ export function createRecordWriter(
     insertAbsentRecords: (recordType, drafts) =>
       writeVersions(recordType, drafts, true, (draft, previous) =>
         previous ? null : stampDraft(draft, LOWEST_TIMESTAMP),
+      ),
+    insertAbsentTombstones: (recordType, ids) =>
+      writeVersions(
+        recordType,
+        ids.map((id) => ({ id })),
+        true,
+        ({ id }, previous) =>
+          previous ? null : { id, updatedAt: now, deleted: true },
       ),
     storeRemoteVersions: (recordType, versions) =>
       writeVersions(recordType, versions, false, (version) => version),

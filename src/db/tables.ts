@@ -107,11 +107,14 @@ function buildFieldExpression(field: string, type: ColumnType): string {
   return field;
 }
 
-/** The SQL expression that renders a row as its record's JSON. */
-export function buildRecordExpression(recordType: RecordType): string {
-  const pairs = Object.entries(TABLES[recordType].fields).map(
-    ([field, type]) => `'${field}', ${buildFieldExpression(field, type)}`,
-  );
+/** The SQL expression that renders a row as its record's JSON. `columns` limits the fields, for an older schema. */
+export function buildRecordExpression(
+  recordType: RecordType,
+  columns?: readonly string[],
+): string {
+  const pairs = Object.entries(TABLES[recordType].fields)
+    .filter(([field]) => !columns || columns.includes(field))
+    .map(([field, type]) => `'${field}', ${buildFieldExpression(field, type)}`);
   return `json_object(${pairs.join(', ')})`;
 }
 
