@@ -1,0 +1,124 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../../components/button';
+import { closeScreen } from '../../components/close-screen';
+import { DateField } from '../../components/date-field';
+import { ListGroup } from '../../components/list-group';
+import { SwitchRow } from '../../components/switch';
+import { useFormatter } from '../../components/use-formatter';
+import { pauseSchedule } from '../../db/schedules';
+import { addDays, addMonths, getLaterDate } from '../../lib/local-date';
+import type { Pause, Schedule } from '../../lib/records';
+import type { Ledger } from '../../lib/schedules/ledger';
+import { applyPause, getEarliestPauseDate } from '../../lib/schedules/pauses';
+import {
+  buildSeries,
+  countSeriesDatesBefore,
+  getSeriesDate,
+} from '../../lib/schedules/series';
+import { useWrite } from '../../queries/use-write';
+import { useToday } from '../../stores/device-store';
+import { LedgerSheet } from './ledger-sheet';
+
+const QUICK_MONTH_COUNTS = [1, 3, 6];
+
+function PauseForm({ ledger }: { ledger: Ledger }): ReactElement {
+  const today = useToday();
+  const { formatCount, formatDate } = useFormatter();
+  const { write, isPending } = useWrite();
+  const earliestDate = getEarliestPauseDate(ledger);
+  const [pause, setPause] = useState<Pause>({
+    from: getLaterDate(today, earliestDate),
+    until: null,
+  });
+  const result = applyPause(ledger, pause);
+  const reason = result.ok ? null : result.reason;
+
+  function describeEffect(pausedSchedule: Schedule): string {
+    const start = `Nothing is due from ${formatDate(pause.from, today)}`;
+    if (pause.until === null) return `${start} until you resume.`;
+
+    const series = buildSeries(pausedSchedule);
+    const nextIndex = countSeriesDatesBefore(series, pause.until);
+    return nextIndex < series.length
+      ? `${start} until the next payment, on ${formatDate(getSeriesDate(series, nextIndex), today)}.`
+      : `${start}, and no payments come after the pause.`;
+  }
+
+  async function savePause(): Promise<void> {
+    const { id, name } = ledger.schedule;
+    const { ok } = await write(
+      (database) => pauseSchedule(database, id, pause),
+      { successMessage: `${name} paused` },
+    );
+    if (ok) closeScreen();
+  }
+
+  return (
+    <>
+      <ListGroup
+        footer={result.ok ? describeEffect(result.schedule) : undefined}
+      >
+        <DateField
+          icon={CirclePause}
+          label="Pause from"
+          value={pause.from}
+          minDate={earliestDate}
+          onChange={(from) => setPause({ ...pause, from })}
+          error={
+            reason === 'laterOccurrenceSettled'
+              ? 'Choose a date after the last paid or skipped payment'
+              : undefined
+          }
+        />
+        <SwitchRow
+          icon={CirclePlay}
+          label="Resume automatically"
+          isOn={pause.until !== null}
+          onChange={(isOn) =>
+            setPause({
+              ...pause,
+              until: isOn ? addMonths(pause.from, 1) : null,
+            })
+          }
+        />
+        {pause.until !== null && (
+          <DateField
+            label="Resume on"
+            value={pause.until}
+            minDate={addDays(pause.from, 1)}
+            quickDates={QUICK_MONTH_COUNTS.map((monthCount) => ({
+              label: formatCount(monthCount, 'month'),
+              date: addMonths(pause.from, monthCount),
+            }))}
+            onChange={(until) => setPause({ ...pause, until })}
+            error={
+              reason === 'resumeNotAfterStart'
+                ? 'Choose a date after the pause begins'
+                : undefined
+            }
+          />
+        )}
+      </ListGroup>
+      <Button
+        label="Pause"
+        isBusy={isPending}
+        isDisabled={!result.ok}
+        onPress={savePause}
+      />
+    </>
+  );
+}
+
+export function PauseSheet({
+  scheduleId,
+}: {
+  scheduleId: string;
+}): ReactElement {
+  return (
+    <LedgerSheet title="Pause payments" scheduleId={scheduleId}>
+      {(ledger) => <PauseForm ledger={ledger} />}
+    </LedgerSheet>
+  );
+}

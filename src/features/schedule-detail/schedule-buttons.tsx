@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/button';
+import { MIN_DATE } from '../../lib/local-date';
+import { getOccurrenceRoute } from '../../lib/routes';
+import { isOneOff } from '../../lib/schedules/descriptions';
+import type { Ledger } from '../../lib/schedules/ledger';
+import {
+  findNextUnpaidOccurrence,
+  getScheduleStatus,
+} from '../../lib/schedules/schedule-progress';
+import { useToday } from '../../stores/device-store';
+import { spacing } from '../../theme';
+import { getPayoffRoute } from './routes';
+import { useScheduleActions } from './use-schedule-actions';
+
+export function ScheduleButtons({
+  ledger,
+}: {
+  ledger: Ledger;
+}): ReactElement | null {
+  const today = useToday();
+  const actions = useScheduleActions(ledger);
+  const { schedule } = ledger;
+  const scheduleId = schedule.id;
+  const status = getScheduleStatus(ledger, today);
+
+  if (status === 'completed') return null;
+  if (status === 'archived') {
+    return (
+      <Button
+        variant="secondary"
+        label="Unarchive"
+        onPress={actions.unarchivePayments}
+      />
+    );
+  }
+
+  const next = findNextUnpaidOccurrence(ledger, MIN_DATE, today);
+  const verb = schedule.kind === 'income' ? 'received' : 'paid';
+  return (
+    <View style={styles.buttons}>
+      {next && (
+        <Button
+          label={isOneOff(schedule) ? `Mark ${verb}` : `Mark next ${verb}`}
+          style={styles.primaryButton}
+          onPress={() =>
+            router.push(
+              getOccurrenceRoute({
+                scheduleId,
+                occurrenceDate: next.occurrenceDate,
+              }),
+            )
+          }
+        />
+      )}
+      {status === 'paused' && (
+        <Button
+          variant={next ? 'secondary' : 'primary'}
+          label="Resume"
+          style={styles.secondaryButton}
+          onPress={actions.resumePayments}
+        />
+      )}
+      {schedule.type === 'installment' && (
+        <Button
+          variant="secondary"
+          label="Pay off"
+          style={styles.secondaryButton}
+          onPress={() => router.push(getPayoffRoute(scheduleId))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  primaryButton: { flexGrow: 8 },
+  secondaryButton: { flexGrow: 1 },
+});

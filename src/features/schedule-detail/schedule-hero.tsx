@@ -1,0 +1,206 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { Amount } from '../../components/amount';
+import { HeroCard, HeroPill } from '../../components/hero-card';
+import { ProgressBar } from '../../components/progress-bar';
+import { Stat, StatRow } from '../../components/stat';
+import { useFormatter } from '../../components/use-formatter';
+import { addDays, addMonths } from '../../lib/local-date';
+import { describeTerm, isOneOff } from '../../lib/schedules/descriptions';
+import type { Ledger } from '../../lib/schedules/ledger';
+import { findPendingPause } from '../../lib/schedules/pauses';
+import {
+  findNextUnpaidOccurrence,
+  getScheduleProgress,
+  getScheduleStatus,
+  type ScheduleProgress,
+} from '../../lib/schedules/schedule-progress';
+import { getTermAt } from '../../lib/schedules/terms';
+import {
+  sumUnpaidInRange,
+  type UnpaidTotal,
+} from '../../lib/schedules/unpaid-totals';
+import { useToday } from '../../stores/device-store';
+
+type HeroProps = { ledger: Ledger };
+
+type HeroAmountProps = HeroProps & {
+  amountMinor: number;
+  variant?: 'hero';
+  /** A planned amount is an estimate when the bill's amount varies. */
+  isPlanned?: boolean;
+};
+
+function HeroAmount({
+  ledger: { schedule },
+  isPlanned = false,
+  ...amountProps
+}: HeroAmountProps): ReactElement {
+  return (
+    <Amount
+      color="onHero"
+      currency={schedule.currency}
+      isEstimate={isPlanned && schedule.isAmountEstimated}
+      {...amountProps}
+    />
+  );
+}
+
+function getPaidLabel({ schedule }: Ledger): string {
+  return schedule.kind === 'income' ? 'Received' : 'Paid';
+}
+
+/** The status when it is not plainly active, and otherwise the rule of a repeating bill. */
+function StatusPill({ ledger }: HeroProps): ReactElement | null {
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const { schedule } = ledger;
+  const status = getScheduleStatus(ledger, today);
+  const pause = findPendingPause(schedule, today);
+
+  if (status === 'archived')
+    return <HeroPill icon={Archive} label="Archived" />;
+  if (status === 'completed') {
+    const label = ledger.payments.isPaidOff ? 'Paid off' : 'Finished';
+    return <HeroPill icon={CircleCheck} label={label} />;
+  }
+  if (pause) {
+    const start =
+      status === 'paused'
+        ? 'Paused'
+        : `Pauses ${formatDate(pause.from, today)}`;
+    const end = pause.until ? formatDate(pause.until, today) : 'you resume';
+    return <HeroPill icon={CirclePause} label={`${start} until ${end}`} />;
+  }
+  if (schedule.type === 'installment' || isOneOff(schedule)) return null;
+
+  const next = findNextUnpaidOccurrence(ledger, today, today);
+  const term = getTermAt(schedule, next?.occurrenceDate ?? today);
+  const rule = describeTerm(term, (date) => formatDate(date, date));
+  return <HeroPill icon={Repeat} label={rule} />;
+}
+
+function PaidHero({ ledger }: HeroProps): ReactElement {
+  const { paidMinor } = ledger.payments;
+  return (
+    <HeroCard
+      label={`${getPaidLabel(ledger)} so far`}
+      amount={
+        <HeroAmount ledger={ledger} variant="hero" amountMinor={paidMinor} />
+      }
+    >
+      <StatusPill ledger={ledger} />
+    </HeroCard>
+  );
+}
+
+function OpenEndedHero({ ledger }: HeroProps): ReactElement {
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const next = findNextUnpaidOccurrence(ledger, today, today);
+  if (!next) return <PaidHero ledger={ledger} />;
+
+  const { schedule, payments } = ledger;
+  const nextYear = { from: today, to: addDays(addMonths(today, 12), -1) };
+  const verb = schedule.kind === 'income' ? 'expected' : 'due';
+  return (
+    <HeroCard
+      label={`Next ${verb} ${next.date === today ? 'today' : formatDate(next.date, today)}`}
+      amount={
+        <HeroAmount
+          ledger={ledger}
+          variant="hero"
+          amountMinor={next.amountMinor}
+          isPlanned={next.isEstimated}
+        />
+      }
+    >
+      <StatRow>
+        <Stat isOnHero label={`${getPaidLabel(ledger)} so far`}>
+          <HeroAmount ledger={ledger} amountMinor={payments.paidMinor} />
+        </Stat>
+        <Stat isOnHero label="Next 12 months">
+          <HeroAmount
+            ledger={ledger}
+            amountMinor={sumUnpaidInRange(ledger, nextYear).amountMinor}
+            isPlanned
+          />
+        </Stat>
+      </StatRow>
+      <StatusPill ledger={ledger} />
+    </HeroCard>
+  );
+}
+
+function FiniteHero({
+  ledger,
+  paidMinor,
+  paidCount,
+  remaining,
+  lastDueDate,
+}: HeroProps & ScheduleProgress & { remaining: UnpaidTotal }): ReactElement {
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const totalMinor = paidMinor + remaining.amountMinor;
+  const totalCount = paidCount + remaining.count;
+  const paidLabel = getPaidLabel(ledger);
+  const isPlanned = remaining.count > 0;
+
+  return (
+    <HeroCard
+      label="Remaining"
+      amount={
+        <HeroAmount
+          ledger={ledger}
+          variant="hero"
+          amountMinor={remaining.amountMinor}
+          isPlanned={isPlanned}
+        />
+      }
+    >
+      <ProgressBar
+        isOnHero
+        label={`${paidCount} of ${totalCount} ${paidLabel.toLowerCase()}`}
+        progress={paidMinor / totalMinor}
+        segments={{ paid: paidCount, total: totalCount }}
+      />
+      <StatRow>
+        <Stat isOnHero label={paidLabel}>
+          <HeroAmount ledger={ledger} amountMinor={paidMinor} />
+        </Stat>
+        <Stat isOnHero label="Total">
+          <HeroAmount
+            ledger={ledger}
+            amountMinor={totalMinor}
+            isPlanned={isPlanned}
+          />
+        </Stat>
+        {lastDueDate && (
+          <Stat
+            isOnHero
+            label={isOneOff(ledger.schedule) ? 'Due' : 'Last payment'}
+          >
+            {formatDate(lastDueDate, today)}
+          </Stat>
+        )}
+      </StatRow>
+      <StatusPill ledger={ledger} />
+    </HeroCard>
+  );
+}
+
+export function ScheduleHero({ ledger }: HeroProps): ReactElement {
+  const today = useToday();
+  const { remaining, ...progress } = getScheduleProgress(ledger, today);
+  // An archived plan was stopped, not repaid, so a full progress bar would mislead.
+  if (ledger.schedule.status === 'archived')
+    return <PaidHero ledger={ledger} />;
+  return remaining ? (
+    <FiniteHero ledger={ledger} remaining={remaining} {...progress} />
+  ) : (
+    <OpenEndedHero ledger={ledger} />
+  );
+}
