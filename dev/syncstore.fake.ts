@@ -6,6 +6,7 @@ import type {
   SyncRecord,
   SyncStore,
 } from '../src/services/sync-store';
+import { supersedes } from '../src/sync/last-writer-wins';
 import { waitForDelay } from './delay';
 
 /** CloudKit's limits for one request. */
@@ -45,6 +46,8 @@ export type FakeCloud = {
   /** As deleting the app's data in the iCloud settings does. */
   removeZone(accountId?: string): void;
   expireTokens(): void;
+  /** JSON text for the `snapshot` option. Tokens stay valid across it. */
+  createSnapshot(): string;
 };
 
 type Zone = {
@@ -52,20 +55,13 @@ type Zone = {
   generation: number;
   /** Every save in order. The entry of a replaced version is null. */
   changeLog: (SyncRecord | null)[];
-  logIndexByName: Map<string, number>;
+  logIndexByName: Record<string, number>;
 };
+
+type Snapshot = { generationCount: number; zones: [string, Zone][] };
 
 function fail(failure: SyncFailure): { ok: false; failure: SyncFailure } {
   return { ok: false, failure };
-}
-
-/** Mirrors `SyncRecord.supersedes` in the Swift module. */
-function supersedes(record: SyncRecord, other: SyncRecord): boolean {
-  if (record.updatedAt !== other.updatedAt) {
-    return record.updatedAt > other.updatedAt;
-  }
-  if (other.payload === null) return false;
-  return record.payload === null || record.payload > other.payload;
 }
 
 function exceedsRequestLimit(records: SyncRecord[]): boolean {
@@ -87,7 +83,7 @@ function saveRecord(
 ): PushItemResult {
   const key = { recordType: record.recordType, id: record.id };
   const name = `${record.recordType}_${record.id}`;
-  const logIndex = zone.logIndexByName.get(name);
+  const logIndex = zone.logIndexByName[name];
   const serverRecord = logIndex === undefined ? null : zone.changeLog[logIndex];
 
   if (serverRecord && !supersedes(record, serverRecord)) {
@@ -105,7 +101,7 @@ function saveRecord(
     };
   }
   if (logIndex !== undefined) zone.changeLog[logIndex] = null;
-  zone.logIndexByName.set(name, zone.changeLog.push(record) - 1);
+  zone.logIndexByName[name] = zone.changeLog.push(record) - 1;
   return { ...key, status: 'saved' };
 }
 
@@ -135,16 +131,22 @@ function readPage(
 }
 
 /** An in-memory private CloudKit database that serves several devices. */
-export function createFakeCloud({ pageSize = 200 } = {}): FakeCloud {
-  const zoneByAccountId = new Map<string, Zone>();
-  let generationCount = 0;
+export function createFakeCloud({
+  pageSize = 200,
+  snapshot,
+}: { pageSize?: number; snapshot?: string | null } = {}): FakeCloud {
+  const initial: Snapshot = snapshot
+    ? JSON.parse(snapshot)
+    : { generationCount: 0, zones: [] };
+  const zoneByAccountId = new Map(initial.zones);
+  let { generationCount } = initial;
 
   function createZone(accountId: string): void {
     generationCount += 1;
     zoneByAccountId.set(accountId, {
       generation: generationCount,
       changeLog: [],
-      logIndexByName: new Map(),
+      logIndexByName: {},
     });
   }
 
@@ -218,6 +220,8 @@ export function createFakeCloud({ pageSize = 200 } = {}): FakeCloud {
     removeZone(accountId = DEFAULT_ACCOUNT_ID) {
       zoneByAccountId.delete(accountId);
     },
+    createSnapshot: () =>
+      JSON.stringify({ generationCount, zones: [...zoneByAccountId] }),
     expireTokens() {
       for (const zone of zoneByAccountId.values()) {
         generationCount += 1;
