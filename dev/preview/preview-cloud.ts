@@ -1,0 +1,57 @@
+import type { SyncStore } from '../../src/services/sync-store';
+import { createFakeCloud, type FakeCondition } from '../syncstore.fake';
+
+/** The values of the preview's `sync` parameter. docs/sync.md describes them. */
+export const SYNC_SCENARIOS = [
+  'online',
+  'slow',
+  'offline',
+  'signedOut',
+  'accountUnavailable',
+  'rateLimited',
+  'quotaFull',
+  'partialFailure',
+  'responseLost',
+  'tokenExpired',
+  'zoneRemoved',
+  'accountChanged',
+] as const;
+
+const SNAPSHOT_KEY = 'cloud';
+const DELAY_MILLISECONDS = 100;
+const SLOW_DELAY_MILLISECONDS = 2000;
+
+/** The cloud is kept in the browser's storage and shared by the data sets, which makes them two devices. */
+export function createPreviewSyncStore(
+  scenario: (typeof SYNC_SCENARIOS)[number],
+): SyncStore {
+  const cloud = createFakeCloud({
+    snapshot: localStorage.getItem(SNAPSHOT_KEY),
+  });
+  const device = cloud.connectDevice();
+  device.delayMilliseconds = DELAY_MILLISECONDS;
+
+  let condition: FakeCondition = 'online';
+  if (scenario === 'slow') device.delayMilliseconds = SLOW_DELAY_MILLISECONDS;
+  else if (scenario === 'tokenExpired') cloud.expireTokens();
+  else if (scenario === 'zoneRemoved') cloud.removeZone();
+  else if (scenario === 'accountChanged') device.accountId = 'account-2';
+  else condition = scenario;
+
+  async function sendRequest<Outcome>(
+    request: () => Promise<Outcome>,
+  ): Promise<Outcome> {
+    device.condition = navigator.onLine ? condition : 'offline';
+    const outcome = await request();
+    localStorage.setItem(SNAPSHOT_KEY, cloud.createSnapshot());
+    return outcome;
+  }
+
+  return {
+    status: () => sendRequest(() => device.status()),
+    push: (records, options) =>
+      sendRequest(() => device.push(records, options)),
+    pullSince: (token) => sendRequest(() => device.pullSince(token)),
+    deleteZone: () => sendRequest(() => device.deleteZone()),
+  };
+}

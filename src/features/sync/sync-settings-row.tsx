@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { Badge } from '../../components/badge';
+import { ListRow } from '../../components/list-row';
+import { useSettings } from '../../stores/settings-store';
+import { accentColors } from '../../theme';
+import { SyncSwitchRow } from './sync-switch-row';
+import { useLastSyncedText } from './use-last-synced-text';
+import { useSyncSummary } from './use-sync-summary';
+
+/** For a `ListGroup`: the toggle with its status and, while sync is on, a row that opens the details. */
+export function SyncSettingsRow(): ReactElement {
+  const isEnabled = useSettings((settings) => settings.syncEnabled);
+  const { title, needsAttention } = useSyncSummary();
+  const lastSyncedText = useLastSyncedText();
+  const openDetails = (): void => router.push('/settings/sync');
+
+  return (
+    <>
+      <SyncSwitchRow subtitle={title} />
+      {isEnabled && needsAttention && (
+        <ListRow
+          label="Sync needs your attention"
+          leading={
+            <Badge
+              icon={CloudAlert}
+              color={accentColors.orange}
+              shape="square"
+            />
+          }
+          isDanger
+          hasChevron
+          onPress={openDetails}
+        />
+      )}
+      {isEnabled && !needsAttention && (
+        <ListRow
+          label="Last synced"
+          value={lastSyncedText ?? 'Not yet'}
+          leading={
+            <Badge icon={RefreshCw} color={accentColors.teal} shape="square" />
+          }
+          onPress={openDetails}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import type { ReactElement } from 'react';
+import { Badge } from '../../components/badge';
+import { SwitchRow } from '../../components/switch';
+import { useSettings } from '../../stores/settings-store';
+import { useSyncEngine } from '../../stores/sync-store';
+import { accentColors } from '../../theme';
+
+export function SyncSwitchRow({
+  subtitle,
+}: {
+  subtitle?: string;
+}): ReactElement {
+  const engine = useSyncEngine();
+  const isEnabled = useSettings((settings) => settings.syncEnabled);
+  return (
+    <SwitchRow
+      label="iCloud sync"
+      subtitle={subtitle}
+      leading={<Badge icon={Cloud} color={accentColors.teal} shape="square" />}
+      isOn={isEnabled}
+      onChange={(isOn) => void (isOn ? engine.enable() : engine.disable())}
+    />
+  );
+}
