@@ -16,11 +16,11 @@ import { createFakeHaptics } from '../haptics.fake';
 import { createFakeLocale } from '../locale.fake';
 import { createFakeNotifications } from '../notifications.fake';
 import { createSqlFaults, injectSqlFaults } from '../sql-faults';
-import { createFakeCloud } from '../syncstore.fake';
 import { createFakeWidgetBridge } from '../widget-bridge.fake';
 import { createBrowserFiles } from './browser-files';
 import { createBrowserStorage } from './browser-storage';
 import { createDialogQueue } from './dialog-queue';
+import { createPreviewSyncStore } from './preview-cloud';
 import { getSqlFaults, openPreviewConnection } from './preview-database';
 import type { PreviewOptions } from './preview-options';
 import { createPreviewPresentation } from './preview-presentation';
@@ -100,7 +100,7 @@ export function createPreview(options: PreviewOptions): {
     appearance: browserAppearance,
     biometrics: createPromptingBiometrics(options.biometrics, dialogs),
     widgetBridge: createFakeWidgetBridge(),
-    syncStore: Object.assign(createFakeCloud().connectDevice(), {
+    syncStore: Object.assign(createPreviewSyncStore(options.sync), {
       condition: options.cloud,
     }),
     entitlements: createPreviewEntitlements(options),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isLocalDate } from '../../src/lib/local-date';
 import { FAKE_REGIONS } from '../locale.fake';
+import { SYNC_SCENARIOS } from './preview-cloud';
 
 const SESSION_KEY = 'previewOptions';
 
@@ -43,6 +44,7 @@ const optionsSchema = z.object({
       'responseLost',
     ])
     .default('online'),
+  sync: z.enum(SYNC_SCENARIOS).default('online'),
   database: z.enum(['ok', 'unreadable', 'newer']).default('ok'),
   reads: z.enum(['ok', 'slow', 'hang', 'fail']).default('ok'),
   writes: z.enum(['ok', 'slow', 'fail', 'full']).default('ok'),

@@ -5,6 +5,7 @@ import { useAppFonts } from '../../components/use-app-fonts';
 import { DatabaseProvider } from '../../queries/database-provider';
 import type { Services } from '../../services/services';
 import { StoresProvider } from '../../stores/stores-provider';
+import { SyncProvider } from '../../stores/sync-provider';
 import {
   nativePresentation,
   type Presentation,
@@ -46,9 +47,11 @@ export function AppProviders({
       <GestureHandlerRootView>
         {startup.ok ? (
           <DatabaseProvider database={startup.database}>
-            <PresentationContext value={presentation}>
-              <KeyboardProvider>{children}</KeyboardProvider>
-            </PresentationContext>
+            <SyncProvider>
+              <PresentationContext value={presentation}>
+                <KeyboardProvider>{children}</KeyboardProvider>
+              </PresentationContext>
+            </SyncProvider>
           </DatabaseProvider>
         ) : (
           <StartupErrorScreen

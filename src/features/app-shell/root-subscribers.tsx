@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSyncNotices } from '../sync/use-sync-notices';
 import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
 
 /**
@@ -7,5 +8,6 @@ import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
  */
 export function RootSubscribers(): ReactNode {
   useTemporaryFileCleanup();
+  useSyncNotices();
   return null;
 }
