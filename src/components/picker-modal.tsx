@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { sizes, spacing } from '../theme';
 import { useContentInsets } from './content-insets';
 import { IconButton } from './icon-button';
@@ -29,14 +28,13 @@ export function PickerModal({
 }: PickerModalProps): ReactElement {
   const { colors } = useTheme();
   const contentInsets = useContentInsets('modal');
-  const isMotionReduced = useReducedMotion();
 
   return (
     <Modal
       visible={isVisible}
       aria-label={title}
       allowSwipeDismissal
-      animationType={isMotionReduced ? 'none' : 'slide'}
+      animationType="slide"
       presentationStyle="pageSheet"
       onRequestClose={onClose}
     >
