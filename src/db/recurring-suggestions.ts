@@ -21,6 +21,7 @@ export type SuggestionSearch = {
 export async function readScheduleSuggestions(
   database: Database,
   today: LocalDate,
+  signal?: AbortSignal,
 ): Promise<SuggestionSearch> {
   const ledgers = await database.read((session) => session.listLedgers());
   const schedules = ledgers.map(({ schedule }) => schedule);
@@ -34,6 +35,8 @@ export async function readScheduleSuggestions(
   }
   const suggestions = await runTaskInSlices(
     detectRecurringTransactionsInSlices(transactions, { today, schedules }),
+    undefined,
+    signal,
   );
   return { suggestions, transactionCount: transactions.length };
 }

@@ -1,0 +1,58 @@
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
+import { ListGroup } from '../../components/list-group';
+import { ListRow } from '../../components/list-row';
+import { useFormatter } from '../../components/use-formatter';
+import type { ImportPlan } from '../../db/import';
+import type { SkippedRow } from '../../lib/csv-import';
+import { SkippedRowsField } from './skipped-rows';
+
+type PlanNotesProps = {
+  plan?: ImportPlan;
+  skippedRows?: readonly SkippedRow[];
+};
+
+const NAMED_CATEGORY_COUNT = 4;
+
+/** What an import leaves out, and what it creates on the way. */
+export function PlanNotes({
+  plan,
+  skippedRows = [],
+}: PlanNotesProps): ReactElement | null {
+  const { formatCount, formatNumber } = useFormatter();
+  const { duplicateCount = 0, newCategories = [] } = plan ?? {};
+  if (skippedRows.length + duplicateCount + newCategories.length === 0)
+    return null;
+
+  const categoryNames = newCategories
+    .slice(0, NAMED_CATEGORY_COUNT)
+    .map(({ name }) => name);
+  const otherCount = newCategories.length - categoryNames.length;
+  return (
+    <ListGroup>
+      {skippedRows.length > 0 && <SkippedRowsField rows={skippedRows} />}
+      {duplicateCount > 0 && (
+        <ListRow
+          icon={CopyCheck}
+          label={`${formatCount(duplicateCount, 'row')} already in Dueline`}
+          subtitle="Not added again"
+        />
+      )}
+      {newCategories.length > 0 && (
+        <ListRow
+          icon={Tags}
+          label={formatCount(
+            newCategories.length,
+            'new category',
+            'new categories',
+          )}
+          subtitle={
+            categoryNames.join(', ') +
+            (otherCount > 0 ? ` and ${formatNumber(otherCount)} more` : '')
+          }
+        />
+      )}
+    </ListGroup>
+  );
+}
