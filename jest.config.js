@@ -39,6 +39,11 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['**/__tests__/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
+      // Metro loads this module's source. Its CommonJS build hides the gesture callbacks from the worklets plugin.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       // expo-font imports expo-asset without declaring it; Metro also resolves it from here.
       modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
       transform: { '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'] },
