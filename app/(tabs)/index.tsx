@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '../../src/components/screen';
-
-export default function OverviewRoute(): ReactElement {
-  return <TabScreen title="Overview">{null}</TabScreen>;
-}
+export { OverviewScreen as default } from '../../src/features/overview/overview-screen';

@@ -1,6 +1,6 @@
 import type { Formatter } from '../../lib/formatting';
 import { countDaysBetween, type LocalDate } from '../../lib/local-date';
-import type { Kind } from '../../lib/records';
+import type { Kind, Schedule } from '../../lib/records';
 import { isOneOff } from '../../lib/schedules/descriptions';
 import { isUnpaid, type Occurrence } from '../../lib/schedules/occurrences';
 
@@ -31,6 +31,12 @@ const MAX_OVERDUE_DAY_COUNT = 30;
 
 export function joinLabels(labels: readonly (string | null | false)[]): string {
   return labels.filter(Boolean).join(' · ');
+}
+
+/** What the person calls `schedule`. */
+export function getScheduleNoun({ type, kind }: Schedule): string {
+  if (type === 'installment') return 'plan';
+  return kind === 'income' ? 'income' : 'bill';
 }
 
 /** Late income is not overdue: only an expense is shown in red. */

@@ -15,10 +15,8 @@ import {
   isOverdueExpense,
   LABELS_BY_KIND,
 } from './entry-labels';
-import {
-  getOccurrenceKey,
-  useOccurrenceActions,
-} from './use-occurrence-actions';
+import { getOccurrenceItemKey, getOccurrenceKey } from './occurrence-keys';
+import { useOccurrenceActions } from './use-occurrence-actions';
 
 type OccurrenceRowProps = {
   occurrence: Occurrence;
@@ -58,7 +56,7 @@ export function OccurrenceRow({
   const formatter = useFormatter();
   const { getCategory } = useCategoryIndex();
   const actions = useRowActions(occurrence);
-  const { schedule, occurrenceDate, amountMinor, isEstimated } = occurrence;
+  const { schedule, amountMinor, isEstimated } = occurrence;
 
   return (
     <EntryRow
@@ -73,7 +71,7 @@ export function OccurrenceRow({
         isEstimate: isEstimated,
       }}
       actions={actions}
-      itemKey={`${schedule.id}/${occurrenceDate}`}
+      itemKey={getOccurrenceItemKey(occurrence)}
       onPress={() =>
         router.push(getOccurrenceRoute(getOccurrenceKey(occurrence)))
       }

@@ -1,13 +1,10 @@
-import {
-  type OccurrenceKey,
-  skipOccurrence,
-  unskipOccurrence,
-} from '../../db/occurrences';
+import { skipOccurrence, unskipOccurrence } from '../../db/occurrences';
 import { markOccurrencePaid, type PaymentOptions } from '../../db/payments';
 import type { Occurrence } from '../../lib/schedules/occurrences';
 import { useWrite, type WriteResult } from '../../queries/use-write';
 import { useToday } from '../../stores/device-store';
 import { LABELS_BY_KIND } from './entry-labels';
+import { getOccurrenceKey } from './occurrence-keys';
 
 type OccurrenceActions = {
   markPaid(payment?: Omit<PaymentOptions, 'today'>): Promise<WriteResult<void>>;
@@ -15,13 +12,6 @@ type OccurrenceActions = {
   unskip(): Promise<WriteResult<void>>;
   isPending: boolean;
 };
-
-export function getOccurrenceKey({
-  schedule,
-  occurrenceDate,
-}: Occurrence): OccurrenceKey {
-  return { scheduleId: schedule.id, occurrenceDate };
-}
 
 /** The writes that settle `occurrence`. Each shows a toast with Undo. */
 export function useOccurrenceActions(
