@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '../../src/components/screen';
-
-export default function TimelineRoute(): ReactElement {
-  return <TabScreen title="Timeline">{null}</TabScreen>;
-}
+export { TimelineScreen as default } from '../../src/features/timeline/timeline-screen';

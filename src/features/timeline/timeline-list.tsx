@@ -1,0 +1,130 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useContentInsets } from '../../components/content-insets';
+import { GroupCaption } from '../../components/list-group';
+import { useFormatter } from '../../components/use-formatter';
+import { getYear, type LocalDate } from '../../lib/local-date';
+import type { Timeline } from '../../lib/timeline';
+import { useToday } from '../../stores/device-store';
+import { sizes, spacing } from '../../theme';
+import { OccurrenceRow } from '../entries/occurrence-row';
+import { TransactionRow } from '../entries/transaction-row';
+import { describeProjectionLimit } from './projection-limit';
+import { DayHeader, EmptyDayHeader, TotalsPanel } from './timeline-headers';
+import {
+  findDateIndex,
+  getTimelineItemKey,
+  isYearTimeline,
+  listTimelineItems,
+  type TimelineItem,
+} from './timeline-items';
+import type { DaySelection } from './use-timeline-period';
+
+type TimelineListProps = {
+  timeline: Timeline;
+  /** The date at the top when the list mounts. */
+  initialDate: LocalDate;
+  selection: DaySelection | null;
+  onOpenMonth: (date: LocalDate) => void;
+};
+
+function getItemStyle({ type }: TimelineItem): ViewStyle | null {
+  if (type === 'month' || type === 'totals') return styles.panel;
+  return type === 'transaction' || type === 'occurrence' ? styles.row : null;
+}
+
+export function TimelineList({
+  timeline,
+  initialDate,
+  selection,
+  onOpenMonth,
+}: TimelineListProps): ReactElement {
+  const today = useToday();
+  const formatter = useFormatter();
+  const contentInsets = useContentInsets('tab');
+  const { height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const scrolledSelectionRef = useRef(selection);
+
+  const selectedDate = selection?.date ?? today;
+  const items = useMemo(
+    () => listTimelineItems(timeline, selectedDate),
+    [timeline, selectedDate],
+  );
+  const [initialIndex] = useState(() => findDateIndex(items, initialDate));
+
+  useEffect(() => {
+    if (!selection || selection === scrolledSelectionRef.current) return;
+    scrolledSelectionRef.current = selection;
+    void listRef.current?.scrollToIndex({
+      index: findDateIndex(items, selection.date),
+      animated: !isMotionReduced,
+    });
+  }, [selection, items, isMotionReduced]);
+
+  // FlashList draws around the requested index even when the list is too short to scroll there, which would leave its first rows blank.
+  const isShort = items.length * (sizes.entryRow / 2) < height;
+
+  function renderContent(item: TimelineItem): ReactElement {
+    switch (item.type) {
+      case 'month':
+        return (
+          <TotalsPanel
+            title={formatter.formatMonth(item.date)}
+            days={item.days}
+            onPress={() => onOpenMonth(item.date)}
+          />
+        );
+      case 'day':
+        return <DayHeader day={item.day} />;
+      case 'emptyDay':
+        return <EmptyDayHeader date={item.date} />;
+      case 'transaction':
+        return (
+          <TransactionRow transaction={item.transaction} showsDate={false} />
+        );
+      case 'occurrence':
+        return <OccurrenceRow occurrence={item.occurrence} showsDate={false} />;
+      case 'totals': {
+        const period = isYearTimeline(timeline)
+          ? getYear(item.date)
+          : formatter.formatMonth(item.date);
+        return <TotalsPanel title={`${period} in total`} days={item.days} />;
+      }
+      case 'projectionEnd':
+        return (
+          <GroupCaption>
+            {describeProjectionLimit(item.date, formatter)}
+          </GroupCaption>
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getTimelineItemKey}
+      getItemType={({ type }) => type}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      drawDistance={isShort ? 2 * height : undefined}
+      contentContainerStyle={contentInsets}
+      renderItem={({ item }) => (
+        <View style={getItemStyle(item)}>{renderContent(item)}</View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.row },
+  panel: { paddingTop: spacing.card, paddingBottom: spacing.row },
+});

@@ -1,0 +1,122 @@
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { PeriodNavigator } from '../../components/period-navigator';
+import { QueryContent } from '../../components/query-content';
+import { TabScreen } from '../../components/screen';
+import { SegmentedControl } from '../../components/segmented-control';
+import { useFormatter } from '../../components/use-formatter';
+import { useIsLargeText } from '../../components/use-is-large-text';
+import {
+  getYear,
+  type LocalDate,
+  MAX_DATE,
+  MIN_DATE,
+} from '../../lib/local-date';
+import { useTimeline } from '../../queries/timeline';
+import { useToday } from '../../stores/device-store';
+import { TimelineCalendar } from './timeline-calendar';
+import { TimelineEmptyState } from './timeline-empty-state';
+import { TimelineList } from './timeline-list';
+import { useTimelinePeriod } from './use-timeline-period';
+
+const UNIT_OPTIONS = [
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+] as const;
+
+/** In a shorter window the calendar leaves room for fewer than three rows. */
+const MIN_CALENDAR_WINDOW_HEIGHT = 740;
+
+export function TimelineScreen(): ReactElement {
+  const today = useToday();
+  const formatter = useFormatter();
+  const period = useTimelinePeriod();
+  const { unit, range, anchorDate, selection } = period;
+  const query = useTimeline(range);
+
+  const { height } = useWindowDimensions();
+  const isCompact = useIsLargeText() || height < MIN_CALENDAR_WINDOW_HEIGHT;
+  const [isExpanded, setIsExpanded] = useState(!isCompact);
+  const hasCalendar = unit === 'month' && isExpanded;
+
+  function selectDate(date: LocalDate): void {
+    period.selectDate(date);
+    if (isCompact) setIsExpanded(false);
+  }
+
+  const title =
+    unit === 'month'
+      ? formatter.formatMonthYear(range.from)
+      : String(getYear(range.from));
+
+  return (
+    <TabScreen
+      title="Timeline"
+      isScrollable={false}
+      actions={
+        <SegmentedControl
+          isCompact
+          label="Period"
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={period.setUnit}
+        />
+      }
+      pinnedContent={
+        <View>
+          <PeriodNavigator
+            title={title}
+            unit={unit}
+            onPrevious={period.showPrevious}
+            onNext={period.showNext}
+            isPreviousDisabled={range.from <= MIN_DATE}
+            isNextDisabled={range.to >= MAX_DATE}
+            onToday={period.isCurrent ? undefined : period.showToday}
+            disclosure={
+              unit === 'month'
+                ? {
+                    isExpanded,
+                    hint: `${isExpanded ? 'Hides' : 'Shows'} the calendar`,
+                    onToggle: () => setIsExpanded(!isExpanded),
+                  }
+                : undefined
+            }
+          />
+          {hasCalendar && (
+            <TimelineCalendar
+              month={range.from}
+              timeline={query.data}
+              selectedDate={selection?.date ?? today}
+              onSelectDate={selectDate}
+            />
+          )}
+        </View>
+      }
+    >
+      <QueryContent
+        query={query}
+        isFullScreen
+        isEmpty={({ days }) => days.length === 0}
+        emptyState={
+          <TimelineEmptyState
+            periodName={title}
+            projectionEndDate={query.data?.projectionEndDate ?? null}
+            date={anchorDate}
+            hasIcon={!hasCalendar}
+          />
+        }
+      >
+        {(timeline) => (
+          <TimelineList
+            // Each period is a new list, which opens at its own date.
+            key={`${timeline.range.from}/${timeline.range.to}/${today}`}
+            timeline={timeline}
+            initialDate={anchorDate}
+            selection={selection}
+            onOpenMonth={period.showMonth}
+          />
+        )}
+      </QueryContent>
+    </TabScreen>
+  );
+}
