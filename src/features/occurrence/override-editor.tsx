@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { AmountInput } from '../../components/amount-input';
+import { Button } from '../../components/button';
+import { DateField } from '../../components/date-field';
+import { FormScreen } from '../../components/form-screen';
+import { ListGroup } from '../../components/list-group';
+import { QueryContent } from '../../components/query-content';
+import { Screen } from '../../components/screen';
+import { useDiscardGuard } from '../../components/use-discard-guard';
+import { useFormatAmount } from '../../components/use-format-amount';
+import { useFormatter } from '../../components/use-formatter';
+import {
+  type OccurrenceDetail,
+  type OccurrenceKey,
+  overrideOccurrence,
+} from '../../db/occurrences';
+import type { LocalDate } from '../../lib/local-date';
+import { getScheduledValues, isUnpaid } from '../../lib/schedules/occurrences';
+import { useOccurrenceView } from '../../queries/occurrence-view';
+import { useWrite } from '../../queries/use-write';
+import { useToday } from '../../stores/device-store';
+import { getOccurrenceKey } from '../entries/occurrence-keys';
+import { AmountCard } from './amount-card';
+import { describeAdjustment } from './describe-adjustment';
+import { MissingOccurrence } from './missing-occurrence';
+import { OccurrenceHeading } from './occurrence-heading';
+import { useOccurrenceAmount } from './use-occurrence-amount';
+
+const TITLE = 'Change this one';
+
+function OverrideForm({ detail }: { detail: OccurrenceDetail }): ReactElement {
+  const { ledger, occurrence } = detail;
+  const { name, type, currency } = ledger.schedule;
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const formatAmount = useFormatAmount();
+  const { write, isPending } = useWrite();
+  const amount = useOccurrenceAmount(occurrence);
+  const [date, setDate] = useState<LocalDate>(occurrence.date);
+  const isDirty = amount.isChanged || date !== occurrence.date;
+  const { leaveScreen } = useDiscardGuard(isDirty);
+
+  const { amountMinor } = amount;
+  const scheduled = getScheduledValues(ledger, occurrence.index);
+  const isAsScheduled =
+    amountMinor === scheduled.amountMinor && date === scheduled.date;
+  const effect =
+    type === 'installment' && amountMinor !== null && amount.isChanged
+      ? describeAdjustment(detail, amountMinor, formatAmount)
+      : 'Only this one changes. The others stay as they are.';
+
+  function resetFields(): void {
+    amount.setAmount(scheduled.amountMinor);
+    setDate(scheduled.date);
+  }
+
+  async function saveOverride(): Promise<void> {
+    if (amountMinor === null) return amount.showError();
+    if (!isDirty) return leaveScreen();
+    const key = getOccurrenceKey(occurrence);
+    const result = await write(
+      (database) =>
+        overrideOccurrence(database, key, { amountMinor, date }, today),
+      { successMessage: `${name} changed` },
+    );
+    if (result.ok) leaveScreen();
+  }
+
+  return (
+    <FormScreen
+      title={TITLE}
+      footer={<Button label="Save" isBusy={isPending} onPress={saveOverride} />}
+    >
+      <OccurrenceHeading occurrence={occurrence} />
+      <AmountCard
+        title="Amount"
+        caption={`Scheduled as ${formatAmount(scheduled.amountMinor, currency)} on ${formatDate(scheduled.date, today)}`}
+      >
+        <AmountInput label="Amount" {...amount.inputProps} />
+      </AmountCard>
+      <ListGroup footer={effect}>
+        <DateField label="Date" value={date} onChange={setDate} />
+      </ListGroup>
+      {!isAsScheduled && (
+        <Button
+          variant="text"
+          label="Reset to scheduled"
+          onPress={resetFields}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+/** Sets the amount or the date of one unpaid occurrence. */
+export function OverrideEditor({
+  occurrenceKey,
+}: {
+  occurrenceKey: OccurrenceKey | null;
+}): ReactElement {
+  const query = useOccurrenceView(occurrenceKey);
+  if (query.data && isUnpaid(query.data.occurrence)) {
+    return <OverrideForm detail={query.data} />;
+  }
+  return (
+    <Screen title={TITLE}>
+      <QueryContent query={query} rowCount={3}>
+        {() => <MissingOccurrence />}
+      </QueryContent>
+    </Screen>
+  );
+}
