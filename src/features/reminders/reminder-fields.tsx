@@ -1,0 +1,105 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../components/list-row';
+import { type Option, OptionField } from '../../components/option-picker';
+import { SwitchRow } from '../../components/switch';
+import { useFormatter } from '../../components/use-formatter';
+import { LIMITS, type Schedule } from '../../lib/records';
+import { useServices } from '../../stores/services-context';
+import { useNotificationPermission } from './use-notification-permission';
+
+const ADVANCE_NOTICE_DAYS = [14, 30];
+
+export type ReminderValue = Pick<
+  Schedule,
+  'reminderEnabled' | 'reminderDaysBefore' | 'advanceNoticeDays'
+>;
+
+type ReminderFieldsProps = {
+  value: ReminderValue;
+  onChange: (value: ReminderValue) => void;
+  offersAdvanceNotice?: boolean;
+};
+
+/** Rows of a `ListGroup`. */
+export function ReminderFields({
+  value,
+  onChange,
+  offersAdvanceNotice = false,
+}: ReminderFieldsProps): ReactElement {
+  const { notifications } = useServices();
+  const { formatCount } = useFormatter();
+  const { permission, requestPermission } = useNotificationPermission();
+
+  function createDaysOption(dayCount: number): Option<number> {
+    const label =
+      dayCount === 0 ? 'On the day' : `${formatCount(dayCount, 'day')} before`;
+    return { value: dayCount, label };
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon={Bell}
+        label="Reminder"
+        isOn={value.reminderEnabled}
+        onChange={(reminderEnabled) => {
+          onChange({ ...value, reminderEnabled });
+          if (reminderEnabled) void requestPermission();
+        }}
+      />
+      {value.reminderEnabled && (
+        <>
+          {permission === 'denied' && (
+            <ListRow
+              icon={BellOff}
+              label="Notifications off — open Settings"
+              isDanger
+              hasChevron
+              onPress={() => void notifications.openSystemSettings()}
+            />
+          )}
+          {/* A reminder can arrive by sync or restore before this device was asked. */}
+          {permission === 'undetermined' && (
+            <ListRow
+              icon={BellOff}
+              label="Allow notifications"
+              onPress={() => void requestPermission()}
+            />
+          )}
+          <OptionField
+            icon={Clock}
+            label="Remind me"
+            options={Array.from(
+              { length: LIMITS.reminderDaysBefore + 1 },
+              (_, dayCount) => createDaysOption(dayCount),
+            )}
+            value={value.reminderDaysBefore}
+            onChange={(reminderDaysBefore) =>
+              onChange({ ...value, reminderDaysBefore })
+            }
+            footer="Reminders arrive at 9 in the morning."
+          />
+          {offersAdvanceNotice && (
+            <OptionField<number | null>
+              icon={CalendarClock}
+              label="Extra notice"
+              options={[
+                { value: null, label: 'None' },
+                ...ADVANCE_NOTICE_DAYS.map(createDaysOption),
+              ]}
+              value={value.advanceNoticeDays}
+              onChange={(advanceNoticeDays) =>
+                onChange({ ...value, advanceNoticeDays })
+              }
+              footer="A second, earlier reminder, with time to save up, switch or cancel."
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+}
