@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useCategoryIndex } from '../../queries/category-index';
+import { useAutopay } from '../autopay/use-autopay';
 import { useSyncNotices } from '../sync/use-sync-notices';
 import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
 
@@ -9,5 +11,8 @@ import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
 export function RootSubscribers(): ReactNode {
   useTemporaryFileCleanup();
   useSyncNotices();
+  // Keeps the categories cached, so that no row first renders with the defaults.
+  useCategoryIndex();
+  useAutopay();
   return null;
 }
