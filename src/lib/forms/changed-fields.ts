@@ -11,3 +11,7 @@ export function pickChangedFields<Fields extends object>(
   }
   return changedFields;
 }
+
+export function hasFields(fields: object): boolean {
+  return Object.keys(fields).length > 0;
+}

@@ -26,7 +26,7 @@ import {
 import { findSeriesIndex } from '../schedules/series';
 import type { TermChange } from '../schedules/term-change';
 import { getTermAt } from '../schedules/terms';
-import { pickChangedFields } from './changed-fields';
+import { hasFields, pickChangedFields } from './changed-fields';
 
 /** The dates of a schedule as an editor shows them: one due date, and how it repeats. */
 export type DueDates = { date: LocalDate; cadence: Cadence };
@@ -52,7 +52,7 @@ export function getCurrentDueDates(ledger: Ledger, today: LocalDate): DueDates {
 export function hasDateChange(original: DueDates, edited: DueDates): boolean {
   return (
     original.date !== edited.date ||
-    Object.keys(pickChangedFields(original.cadence, edited.cadence)).length > 0
+    hasFields(pickChangedFields(original.cadence, edited.cadence))
   );
 }
 

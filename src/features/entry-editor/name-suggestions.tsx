@@ -1,0 +1,91 @@
+import History from 'lucide-react-native/icons/history';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { getCategoryIcon } from '../../components/category-icons';
+import { Chip, ChipRow } from '../../components/chip';
+import { useFormatAmount } from '../../components/use-format-amount';
+import { useFormatter } from '../../components/use-formatter';
+import { COMMON_ENTRIES, type CommonEntry } from '../../lib/common-entries';
+import { useCategoryIndex } from '../../queries/category-index';
+import { useEntrySuggestion } from '../../queries/entry-suggestion';
+import { spacing } from '../../theme';
+import { useEntryFormContext } from './use-entry-form';
+
+const AS_EDIT = { shouldDirty: true };
+
+function SuggestionRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <ChipRow>{children}</ChipRow>
+    </View>
+  );
+}
+
+function CommonEntryChips(): ReactElement {
+  const { control, getValues, setValue } = useEntryFormContext();
+  const kind = useWatch({ control, name: 'kind' });
+  const { getCategory } = useCategoryIndex();
+
+  function applyCommonEntry({ name, categoryId }: CommonEntry): void {
+    setValue('name', name, AS_EDIT);
+    if (!getValues('isCategoryChosen')) {
+      setValue('categoryId', getCategory(categoryId).id, AS_EDIT);
+      setValue('isCategoryChosen', true, AS_EDIT);
+    }
+    if (getValues('repeat') === 'none') setValue('repeat', 'month', AS_EDIT);
+  }
+
+  return (
+    <SuggestionRow>
+      {COMMON_ENTRIES[kind].map((entry) => (
+        <Chip
+          key={entry.name}
+          label={entry.name}
+          accessibilityLabel={`${entry.name}, monthly`}
+          icon={getCategoryIcon(getCategory(entry.categoryId).icon)}
+          onPress={() => applyCommonEntry(entry)}
+        />
+      ))}
+    </SuggestionRow>
+  );
+}
+
+/** Under the name: common bills while it is blank, then the last amount with that name. It also fills a category that the person has not chosen. */
+export function NameSuggestions(): ReactElement | null {
+  const { control, setValue } = useEntryFormContext();
+  const [name, kind, amount, isCategoryChosen] = useWatch({
+    control,
+    name: ['name', 'kind', 'amount', 'isCategoryChosen'],
+  });
+  const suggestion = useEntrySuggestion(name, kind);
+  const formatAmount = useFormatAmount();
+  const { formatAmountInput } = useFormatter();
+
+  const suggestedCategoryId = isCategoryChosen ? null : suggestion?.categoryId;
+  useEffect(() => {
+    if (suggestedCategoryId)
+      setValue('categoryId', suggestedCategoryId, AS_EDIT);
+  }, [suggestedCategoryId, setValue]);
+
+  if (name === '') return <CommonEntryChips />;
+  if (amount !== '' || !suggestion?.amount) return null;
+
+  const { amountMinor, currency } = suggestion.amount;
+  return (
+    <SuggestionRow>
+      <Chip
+        icon={History}
+        label={`Use last amount, ${formatAmount(amountMinor, currency)}`}
+        onPress={() => {
+          setValue('currency', currency, AS_EDIT);
+          setValue('amount', formatAmountInput(amountMinor, currency), AS_EDIT);
+        }}
+      />
+    </SuggestionRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.card, paddingBottom: spacing.sm },
+});

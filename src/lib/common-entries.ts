@@ -1,0 +1,33 @@
+import {
+  type DefaultCategoryKey,
+  getDefaultCategoryId,
+} from './default-categories';
+import type { Kind } from './records';
+
+/** A starting point for a monthly entry. */
+export type CommonEntry = { name: string; categoryId: string };
+
+function createCommonEntry(
+  name: string,
+  categoryKey: DefaultCategoryKey,
+): CommonEntry {
+  return { name, categoryId: getDefaultCategoryId(categoryKey) };
+}
+
+export const COMMON_ENTRIES: Record<Kind, readonly CommonEntry[]> = {
+  expense: [
+    createCommonEntry('Rent', 'rent'),
+    createCommonEntry('Electricity', 'electricity'),
+    createCommonEntry('Phone', 'phone'),
+    createCommonEntry('Streaming', 'streaming'),
+    createCommonEntry('Internet', 'internet'),
+    createCommonEntry('Water', 'water'),
+    createCommonEntry('Mortgage', 'mortgage'),
+    createCommonEntry('Insurance', 'insurance'),
+    createCommonEntry('Gym', 'fitness'),
+  ],
+  income: [
+    createCommonEntry('Salary', 'salary'),
+    createCommonEntry('Pension', 'otherIncome'),
+  ],
+};
