@@ -94,6 +94,17 @@ describe('changing the amount', () => {
     ]);
   });
 
+  it('defaults to a next occurrence that is beyond the projection', async () => {
+    const id = await addBill(
+      database,
+      { intervalUnit: 'year', intervalCount: 10 },
+      { paidCount: 1 },
+    );
+    expect(
+      getDefaultEffectiveDate(await readLedger(database, id), TODAY, false),
+    ).toBe('2037-01-01');
+  });
+
   it('keeps no earlier term when a typo is fixed from the first date', async () => {
     const id = await addBill(database);
     await changeTerms(id, { effectiveDate: '2027-01-01', amountMinor: 5 });

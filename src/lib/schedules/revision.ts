@@ -8,7 +8,7 @@ import type {
 } from '../records';
 import { isOneOff } from './descriptions';
 import { buildOverrideDraft } from './drafts';
-import { getLastIndex } from './index-ranges';
+import { clipRanges, getLastIndex } from './index-ranges';
 import {
   type InstallmentChange,
   type InstallmentErrorReason,
@@ -80,13 +80,18 @@ export function getDefaultEffectiveDate(
   }
   if (next) return next.occurrenceDate;
 
-  // Nothing is ahead: the schedule is paused, or all that remains is overdue.
-  const isPaused = ledger.schedule.pauses.some(({ until }) => until === null);
-  const lastIndex = getLastIndex(ledger.unpaidIndexes);
+  // The next occurrence is beyond the projection, or the schedule is paused, or all that remains is overdue.
+  const { schedule, series, unpaidIndexes } = ledger;
+  const isPaused = schedule.pauses.some(({ until }) => until === null);
+  const startIndex = countSeriesDatesBefore(
+    series,
+    getLaterDate(today, earliestDate),
+  );
+  const index =
+    clipRanges(unpaidIndexes, startIndex, Infinity)[0]?.[0] ??
+    getLastIndex(unpaidIndexes);
   const fallbackDate =
-    isPaused || lastIndex === -1
-      ? today
-      : getSeriesDate(ledger.series, lastIndex);
+    isPaused || index === -1 ? today : getSeriesDate(series, index);
   return getLaterDate(fallbackDate, earliestDate);
 }
 
