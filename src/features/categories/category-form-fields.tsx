@@ -29,13 +29,14 @@ export function CategoryFormFields({
   const kind = useWatch({ control, name: 'kind' });
   const { field: icon } = useController({ control, name: 'icon' });
   const { field: color } = useController({ control, name: 'color' });
+  const parent = useController({ control, name: 'parentId' });
   const parents = listPossibleParents(index, kind, categoryId);
   const parentOptions = [
     { value: null, label: 'None' },
-    ...parents.map((parent) => ({
-      value: parent.id,
-      label: parent.name,
-      leading: <CategoryBadge category={parent} size={32} />,
+    ...parents.map((category) => ({
+      value: category.id,
+      label: category.name,
+      leading: <CategoryBadge category={category} size={32} />,
     })),
   ];
   const isUncategorized = categoryId === UNCATEGORIZED_ID;
@@ -71,24 +72,16 @@ export function CategoryFormFields({
             />
           )}
         />
-        <Controller
-          control={control}
-          name="parentId"
-          render={({ field, fieldState }) =>
-            parents.length > 0 || field.value !== null ? (
-              <OptionField<string | null>
-                icon={CornerDownRight}
-                label="Subcategory of"
-                options={parentOptions}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            ) : (
-              <></>
-            )
-          }
-        />
+        {parents.length > 0 && (
+          <OptionField
+            icon={CornerDownRight}
+            label="Subcategory of"
+            options={parentOptions}
+            value={parent.field.value}
+            onChange={parent.field.onChange}
+            error={parent.fieldState.error?.message}
+          />
+        )}
       </ListGroup>
       <ColorGrid value={color.value} onChange={color.onChange} />
       <IconGrid

@@ -6,21 +6,17 @@ import {
   createCategorySchema,
 } from '../../lib/category-rules';
 import { CATEGORY_COLORS } from '../../lib/default-categories';
-import type { Category, Kind } from '../../lib/records';
+import type { Kind } from '../../lib/records';
 
 export type CategoryForm = UseFormReturn<CategoryValues>;
 
-/** A new subcategory starts with its parent's icon and colour. */
-export function buildNewCategoryValues(
-  kind: Kind,
-  parent?: Category,
-): CategoryValues {
+export function buildNewCategoryValues(kind: Kind): CategoryValues {
   return {
     name: '',
     kind,
-    parentId: parent?.id ?? null,
-    icon: parent?.icon ?? 'tag',
-    color: parent?.color ?? CATEGORY_COLORS.blue,
+    parentId: null,
+    icon: 'tag',
+    color: CATEGORY_COLORS.blue,
   };
 }
 
