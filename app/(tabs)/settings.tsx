@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { TabScreen } from '../../src/components/screen';
+import { SettingsScreen } from '../../src/features/settings/settings-screen';
 
 export default function SettingsRoute(): ReactElement {
-  return <TabScreen title="Settings">{null}</TabScreen>;
+  return <SettingsScreen />;
 }

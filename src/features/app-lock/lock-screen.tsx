@@ -1,0 +1,43 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/button';
+import {
+  contentColumnStyle,
+  useBottomPadding,
+} from '../../components/content-insets';
+import { Text } from '../../components/text';
+import { spacing } from '../../theme';
+import { useAppLock } from './app-lock-store';
+import { PrivacyOverlay } from './privacy-overlay';
+
+export function LockScreen(): ReactElement {
+  const { hasFailed, requestUnlock } = useAppLock();
+  const bottom = useBottomPadding() + spacing.lg;
+  return (
+    <PrivacyOverlay>
+      <View style={[contentColumnStyle, styles.footer, { bottom }]}>
+        <Text role="alert" color="onHeroSecondary" align="center">
+          {hasFailed
+            ? 'That didn’t work. Try again, or use your passcode.'
+            : 'Your bills are locked.'}
+        </Text>
+        <Button
+          variant="secondary"
+          icon={LockKeyhole}
+          label="Unlock"
+          onPress={requestUnlock}
+        />
+      </View>
+    </PrivacyOverlay>
+  );
+}
+
+/** Covers one route. A link can present a modal while the app is locked, and iOS draws it above the window overlay. */
+export function RouteLockScreen(): ReactElement | null {
+  return useAppLock().isLocked ? <LockScreen /> : null;
+}
+
+const styles = StyleSheet.create({
+  footer: { position: 'absolute', gap: spacing.lg },
+});

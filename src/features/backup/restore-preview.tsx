@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/button';
+import { FormScreen } from '../../components/form-screen';
+import { ListGroup } from '../../components/list-group';
+import { Text } from '../../components/text';
+import { useFormatDateTime } from '../../components/use-format-date-time';
+import type { Backup } from '../../lib/backup-format';
+import { useRecordCountsQuery } from '../../queries/backups';
+import { useServices } from '../../stores/services-context';
+import { useSettings } from '../../stores/settings-store';
+import { spacing } from '../../theme';
+import { RecordCountRows } from './record-count-rows';
+
+type RestorePreviewProps = { backup: Backup; onConfirm: () => void };
+
+export function RestorePreview({
+  backup,
+  onConfirm,
+}: RestorePreviewProps): ReactElement {
+  const { dialogs } = useServices();
+  const formatDateTime = useFormatDateTime();
+  const currentCounts = useRecordCountsQuery().data;
+  const isSyncEnabled = useSettings((settings) => settings.syncEnabled);
+  const consequence = isSyncEnabled
+    ? 'iCloud sync is on, so this replaces your data on every device. Anything that isn’t in the backup is deleted.'
+    : 'This replaces your data on this device. Anything that isn’t in the backup is deleted.';
+
+  async function confirmRestore(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Replace your data?',
+      message: consequence,
+      confirmLabel: 'Restore',
+      isDestructive: true,
+    });
+    if (isConfirmed) onConfirm();
+  }
+
+  return (
+    <FormScreen
+      title="Restore"
+      footer={<Button label="Restore this backup" onPress={confirmRestore} />}
+    >
+      <View style={styles.heading}>
+        <Text variant="headline" role="heading">
+          {formatDateTime(new Date(backup.createdAt))}
+        </Text>
+        <Text color="textSecondary">{consequence}</Text>
+      </View>
+      <ListGroup
+        title="In this backup"
+        footer="Dueline backs up your current data first, so you can go back to it from Automatic backups."
+      >
+        <RecordCountRows counts={backup.counts} currentCounts={currentCounts} />
+      </ListGroup>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs, padding: spacing.xs },
+});

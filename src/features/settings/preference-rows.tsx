@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Coins from 'lucide-react-native/icons/coins';
+import Moon from 'lucide-react-native/icons/moon';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Sun from 'lucide-react-native/icons/sun';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { type ReactElement, useState } from 'react';
+import { CurrencyPicker } from '../../components/currency-picker';
+import { ListRow } from '../../components/list-row';
+import { OptionField } from '../../components/option-picker';
+import { useFormatter } from '../../components/use-formatter';
+import { LIMITS } from '../../lib/records';
+import { useCategoryIndexQuery } from '../../queries/category-index';
+import { useSettings, useUpdateSettings } from '../../stores/settings-store';
+import { SettingsBadge } from '../../components/settings-badge';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System', icon: SunMoon },
+  { value: 'light', label: 'Light', icon: Sun },
+  { value: 'dark', label: 'Dark', icon: Moon },
+] as const;
+
+export function PreferenceRows(): ReactElement {
+  const { formatCount, formatNumber } = useFormatter();
+  const settings = useSettings((allSettings) => allSettings);
+  const updateSettings = useUpdateSettings();
+  const [isCurrencyPickerVisible, setIsCurrencyPickerVisible] = useState(false);
+  const topLevelCategories = useCategoryIndexQuery().data?.categories.filter(
+    ({ parentId }) => parentId === null,
+  );
+  const reminderOptions = Array.from(
+    { length: LIMITS.reminderDaysBefore + 1 },
+    (_, dayCount) => ({
+      value: dayCount,
+      label:
+        dayCount === 0
+          ? 'On the day'
+          : `${formatCount(dayCount, 'day')} before`,
+    }),
+  );
+
+  return (
+    <>
+      <ListRow
+        label="Categories"
+        value={topLevelCategories && formatNumber(topLevelCategories.length)}
+        leading={<SettingsBadge icon={Shapes} color="violet" />}
+        onPress={() => router.push('/settings/categories')}
+      />
+      <ListRow
+        label="Currency"
+        value={settings.currency}
+        leading={<SettingsBadge icon={Coins} color="amber" />}
+        onPress={() => setIsCurrencyPickerVisible(true)}
+      />
+      <CurrencyPicker
+        isVisible={isCurrencyPickerVisible}
+        onClose={() => setIsCurrencyPickerVisible(false)}
+        value={settings.currency}
+        onChange={(currency) => updateSettings({ currency })}
+      />
+      <OptionField
+        label="Remind me"
+        leading={<SettingsBadge icon={Bell} color="orange" />}
+        options={reminderOptions}
+        footer="The default for new bills. Each bill keeps its own reminder."
+        value={settings.reminderDefaultDays}
+        onChange={(reminderDefaultDays) =>
+          updateSettings({ reminderDefaultDays })
+        }
+      />
+      <OptionField
+        label="Theme"
+        leading={<SettingsBadge icon={Moon} color="blue" />}
+        options={THEME_OPTIONS}
+        value={settings.theme}
+        onChange={(theme) => updateSettings({ theme })}
+      />
+    </>
+  );
+}
