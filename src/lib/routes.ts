@@ -46,6 +46,8 @@ export type TransactionListParameters = {
   currency: CurrencyCode;
   kind: Kind;
   categoryId?: string;
+  /** `direct` leaves out the subcategories of `categoryId`. */
+  categoryScope?: 'direct';
   /** The segment to open on. Defaults to `paid`, unless that is empty. */
   segment?: 'paid' | 'projected';
 };

@@ -33,7 +33,7 @@ function compareLedgerNames(
   return left.id < right.id ? -1 : 1;
 }
 
-function findProjectionEndDate(
+export function findProjectionEndDate(
   ledgers: readonly Ledger[],
   range: DateRange,
   today: LocalDate,

@@ -18,7 +18,10 @@ import { countSeriesDatesBefore } from './series';
 export type UnpaidTotal = { count: number; amountMinor: number };
 
 /** Multiplies instead of iterating, so ten years of daily occurrences cost as much as one. */
-function sumScheduledAmounts(ledger: Ledger, indexes: IndexRanges): number {
+export function sumScheduledAmounts(
+  ledger: Ledger,
+  indexes: IndexRanges,
+): number {
   const { installmentAmountsMinor } = ledger.schedule;
   if (installmentAmountsMinor) {
     return sumNumbers(
