@@ -6,6 +6,7 @@ import { TabScreen } from '../../components/screen';
 import { SegmentedControl } from '../../components/segmented-control';
 import { useFormatter } from '../../components/use-formatter';
 import { useIsLargeText } from '../../components/use-is-large-text';
+import { PERIOD_UNIT_OPTIONS } from '../../components/use-period';
 import {
   getYear,
   type LocalDate,
@@ -18,11 +19,6 @@ import { TimelineCalendar } from './timeline-calendar';
 import { TimelineEmptyState } from './timeline-empty-state';
 import { TimelineList } from './timeline-list';
 import { useTimelinePeriod } from './use-timeline-period';
-
-const UNIT_OPTIONS = [
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-] as const;
 
 /** In a shorter window the calendar leaves room for fewer than three rows. */
 const MIN_CALENDAR_WINDOW_HEIGHT = 740;
@@ -57,7 +53,7 @@ export function TimelineScreen(): ReactElement {
         <SegmentedControl
           isCompact
           label="Period"
-          options={UNIT_OPTIONS}
+          options={PERIOD_UNIT_OPTIONS}
           value={unit}
           onChange={period.setUnit}
         />
