@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAppFonts } from '../../components/use-app-fonts';
 import { DatabaseProvider } from '../../queries/database-provider';
 import type { Services } from '../../services/services';
+import { EntitlementsProvider } from '../../stores/entitlements-provider';
 import { StoresProvider } from '../../stores/stores-provider';
 import { SyncProvider } from '../../stores/sync-provider';
 import {
@@ -49,7 +50,9 @@ export function AppProviders({
           <DatabaseProvider database={startup.database}>
             <SyncProvider>
               <PresentationContext value={presentation}>
-                <KeyboardProvider>{children}</KeyboardProvider>
+                <EntitlementsProvider>
+                  <KeyboardProvider>{children}</KeyboardProvider>
+                </EntitlementsProvider>
               </PresentationContext>
             </SyncProvider>
           </DatabaseProvider>

@@ -2,6 +2,7 @@ import { DefaultTheme, type Theme, ThemeProvider } from 'expo-router';
 import { type ReactElement, useContext, useMemo } from 'react';
 import { ToastHost } from '../../components/toast-host';
 import { useTheme } from '../../components/use-theme';
+import { AppLockGate } from '../app-lock/app-lock-gate';
 import { PresentationContext } from './presentation';
 import { RootStack } from './root-stack';
 import { RootSubscribers } from './root-subscribers';
@@ -34,9 +35,10 @@ export function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={navigationTheme}>
       <WindowContainer>
-        <RootStack />
-        <ToastHost />
-        <RootSubscribers />
+        <AppLockGate toastHost={<ToastHost />}>
+          <RootStack />
+          <RootSubscribers />
+        </AppLockGate>
       </WindowContainer>
     </ThemeProvider>
   );

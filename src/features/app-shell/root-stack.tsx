@@ -4,6 +4,7 @@ import {
   modalScreenOptions,
   useStackScreenOptions,
 } from '../../components/header-options';
+import { RouteLockScreen } from '../app-lock/lock-screen';
 import { PresentationContext } from './presentation';
 import { getRouteKind, type RouteKind } from './route-kind';
 
@@ -24,13 +25,19 @@ export function RootStack(): ReactElement {
         ...commonOptions,
         ...optionsByKind[getRouteKind(route.name)],
       })}
-      screenLayout={({ route, children }) =>
-        getRouteKind(route.name) === 'sheet' ? (
-          <SheetContainer>{children}</SheetContainer>
-        ) : (
-          children
-        )
-      }
+      screenLayout={({ route, children }) => {
+        const kind = getRouteKind(route.name);
+        return (
+          <>
+            {kind === 'sheet' ? (
+              <SheetContainer>{children}</SheetContainer>
+            ) : (
+              children
+            )}
+            {kind !== 'tabs' && <RouteLockScreen />}
+          </>
+        );
+      }}
     />
   );
 }

@@ -6,7 +6,7 @@ import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
 
 /**
  * Everything that runs for the life of the app and belongs to no screen. It mounts after the
- * database is open and after the navigator, and what it renders is drawn above both screens and toasts.
+ * database is open, the first unlock and the navigator.
  */
 export function RootSubscribers(): ReactNode {
   useTemporaryFileCleanup();
