@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '../../src/components/screen';
-
-export default function SearchRoute(): ReactElement {
-  return <TabScreen title="Search">{null}</TabScreen>;
-}
+export { SearchScreen as default } from '../../src/features/search/search-screen';

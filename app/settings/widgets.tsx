@@ -1,0 +1,1 @@
+export { WidgetGuideScreen as default } from '../../src/features/widgets/widget-guide-screen';

@@ -1,0 +1,158 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GroupedItem, type GroupPosition } from '../../components/list-group';
+import { SectionHeader } from '../../components/section-header';
+import { Text } from '../../components/text';
+import { useFormatAmount } from '../../components/use-format-amount';
+import { useFormatter } from '../../components/use-formatter';
+import type { SearchResults, TransactionMatch } from '../../db/search';
+import { getScheduleRoute, getTransactionRoute } from '../../lib/routes';
+import { describeFrequency, isOneOff } from '../../lib/schedules/descriptions';
+import type { ScheduleMatch, SearchTerms } from '../../lib/search-query';
+import { sumByCurrency } from '../../lib/totals';
+import { useToday } from '../../stores/device-store';
+import { useSettings } from '../../stores/settings-store';
+import { spacing } from '../../theme';
+import { isOverdueExpense, joinLabels } from '../entries/entry-labels';
+import { MatchRow } from './match-row';
+import { KIND_LABELS } from './search-labels';
+
+const STATUS_LABELS = {
+  active: null,
+  paused: 'paused',
+  completed: 'completed',
+  archived: 'archived',
+};
+
+type ScheduleResultRowProps = { match: ScheduleMatch; terms: SearchTerms };
+
+export function ScheduleResultRow({
+  match: { schedule, status, nextOccurrence },
+  terms,
+}: ScheduleResultRowProps): ReactElement {
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const isOverdue = nextOccurrence !== null && isOverdueExpense(nextOccurrence);
+  const unpaidVariant = isOverdue ? 'overdue' : 'projected';
+
+  return (
+    <View style={styles.schedule}>
+      <MatchRow
+        variant={status === 'completed' ? 'paid' : unpaidVariant}
+        record={schedule}
+        terms={terms}
+        summary={joinLabels([
+          isOneOff(schedule) ? 'Once' : describeFrequency(schedule),
+          nextOccurrence
+            ? `${isOverdue ? 'was due' : 'next'} ${formatDate(nextOccurrence.date, today)}`
+            : STATUS_LABELS[status],
+        ])}
+        amount={{
+          amountMinor: (nextOccurrence ?? schedule).amountMinor,
+          currency: schedule.currency,
+          kind: schedule.kind,
+          isEstimate: nextOccurrence?.isEstimated,
+        }}
+        onPress={() => router.push(getScheduleRoute(schedule.id))}
+      />
+    </View>
+  );
+}
+
+type TransactionResultRowProps = {
+  transaction: TransactionMatch;
+  terms: SearchTerms;
+  position: GroupPosition;
+};
+
+export function TransactionResultRow({
+  transaction,
+  terms,
+  position,
+}: TransactionResultRowProps): ReactElement {
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const { id, date, amountMinor, currency, kind } = transaction;
+  return (
+    <GroupedItem position={position}>
+      <MatchRow
+        variant="grouped"
+        record={transaction}
+        terms={terms}
+        summary={formatDate(date, today)}
+        showsCategory
+        amount={{ amountMinor, currency, kind }}
+        onPress={() => router.push(getTransactionRoute(id))}
+      />
+    </GroupedItem>
+  );
+}
+
+/** The count and totals of every match. Neither kinds nor currencies are added together. */
+export function TransactionsHeader({
+  transactionCount,
+  totals,
+}: Pick<SearchResults, 'transactionCount' | 'totals'>): ReactElement {
+  const { formatCount, formatNumber } = useFormatter();
+  const formatAmount = useFormatAmount();
+  const preferredCurrency = useSettings((settings) => settings.currency);
+
+  const lines = (['expense', 'income'] as const)
+    .map((kind) => ({
+      kind,
+      text: joinLabels(
+        sumByCurrency(
+          totals.filter((total) => total.kind === kind),
+          preferredCurrency,
+        ).map(({ amountMinor, currency }) =>
+          formatAmount(amountMinor, currency, { kind }),
+        ),
+      ),
+    }))
+    .filter(({ text }) => text !== '');
+
+  if (totals.length === 1) {
+    return (
+      <SectionHeader
+        title="Transactions"
+        detail={joinLabels([formatNumber(transactionCount), lines[0]!.text])}
+      />
+    );
+  }
+  return (
+    <View style={styles.totals}>
+      <SectionHeader
+        title="Transactions"
+        detail={formatCount(transactionCount, 'match', 'matches')}
+      />
+      {lines.map(({ kind, text }) => (
+        <View key={kind} accessible style={styles.totalLine}>
+          <Text variant="caption" color="textSecondary">
+            {KIND_LABELS[kind]}
+          </Text>
+          <Text
+            variant="control"
+            color={kind === 'income' ? 'income' : 'text'}
+            align="right"
+            style={styles.totalText}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  schedule: { paddingBottom: spacing.row },
+  totals: { paddingBottom: spacing.row },
+  totalLine: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  totalText: { flex: 1 },
+});
