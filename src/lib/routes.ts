@@ -55,7 +55,8 @@ export type TransactionListParameters = {
 export const ALL_BILLS_ROUTE = '/bills';
 export const FIND_BILLS_ROUTE = '/find-bills';
 export const IMPORT_ROUTE = '/import';
-export const QUICK_ENTRY_ROUTE = '/quick-entry';
+/** Without `origin`, a private Quick Entry counts as opened from outside the app and masks every amount. */
+export const QUICK_ENTRY_ROUTE = '/quick-entry?origin=app';
 export const WIDGET_GUIDE_ROUTE = '/settings/widgets';
 
 export function getEntryEditorRoute(

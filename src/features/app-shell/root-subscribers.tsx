@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useAutopay } from '../autopay/use-autopay';
+import { useNotificationResponses } from '../reminders/use-notification-responses';
+import { useSystemPublisher } from '../reminders/use-system-publisher';
 import { useSyncNotices } from '../sync/use-sync-notices';
+import { usePendingRoute } from '../widgets/use-pending-route';
 import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
 
 /**
@@ -14,5 +17,8 @@ export function RootSubscribers(): ReactNode {
   // Keeps the categories cached, so that no row first renders with the defaults.
   useCategoryIndex();
   useAutopay();
+  useSystemPublisher();
+  useNotificationResponses();
+  usePendingRoute();
   return null;
 }
