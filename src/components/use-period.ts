@@ -31,7 +31,7 @@ export const PERIOD_UNIT_OPTIONS = [
 
 const RANGE_FUNCTIONS = { month: getMonthRange, year: getYearRange };
 
-/** The state behind a `PeriodNavigator`. `onNavigate` runs when another period is chosen. */
+/** The state behind a `PeriodNavigator`. `onNavigate` runs when the unit or the period changes. */
 export function usePeriod(
   initialUnit: PeriodUnit,
   onNavigate?: () => void,
@@ -42,11 +42,15 @@ export function usePeriod(
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const range = RANGE_FUNCTIONS[unit](chosenDate ?? today);
 
+  function changeUnit(nextUnit: PeriodUnit): void {
+    setUnit(nextUnit);
+    onNavigate?.();
+  }
+
   function showPeriod(nextUnit: PeriodUnit, date: LocalDate): void {
     const nextRange = RANGE_FUNCTIONS[nextUnit](date);
-    setUnit(nextUnit);
+    changeUnit(nextUnit);
     setChosenDate(isDateInRange(today, nextRange) ? null : nextRange.from);
-    onNavigate?.();
   }
 
   return {
@@ -54,7 +58,7 @@ export function usePeriod(
     range,
     anchorDate: chosenDate ?? today,
     isCurrent: isDateInRange(today, range),
-    setUnit,
+    setUnit: changeUnit,
     showMonth: (date) => showPeriod('month', date),
     showPrevious: () => showPeriod(unit, addDays(range.from, -1)),
     showNext: () => showPeriod(unit, addDays(range.to, 1)),
