@@ -1,4 +1,5 @@
 import type { CurrencyCode } from '../currencies';
+import { memoizeByText } from '../memoize';
 import { mapInSlices, type SlicedTask } from '../sliced-task';
 import { type AmountCell, isZeroAmount, parseAmountCell } from './amount-cells';
 import { findColumnCurrencyMark, resolveCurrencyMark } from './currency-marks';
@@ -59,17 +60,6 @@ export function getCell(
   return index === undefined ? '' : (cells[index]?.trim() ?? '');
 }
 
-/** Dates and kinds repeat down a column, so each distinct cell is parsed once. */
-function memoizeParser<Result>(
-  parse: (cell: string) => Result,
-): (cell: string) => Result {
-  const results = new Map<string, Result>();
-  return (cell) => {
-    if (!results.has(cell)) results.set(cell, parse(cell));
-    return results.get(cell) as Result;
-  };
-}
-
 function selectAmount(
   cells: readonly string[],
   mapping: ColumnMapping,
@@ -102,11 +92,12 @@ export function scanRows({
   const isIncomeFlag =
     normalizeColumnName(getCell(table.columnNames, mapping, 'kind')) ===
     'income';
-  const parseKind = memoizeParser((cell) => parseKindCell(cell, isIncomeFlag));
-  const parseDate = memoizeParser(
+  // These cells repeat down a column.
+  const parseKind = memoizeByText((cell) => parseKindCell(cell, isIncomeFlag));
+  const parseDate = memoizeByText(
     (cell) => parseDateCell(cell) ?? parseSpreadsheetSerial(cell),
   );
-  const findColumnMark = memoizeParser(findColumnCurrencyMark);
+  const findColumnMark = memoizeByText(findColumnCurrencyMark);
 
   function scanRow({ rowNumber, cells }: TableRow): ScannedRow | RowError {
     const reason = getSkipReason(cells);

@@ -102,6 +102,8 @@ const FREQUENCIES: Frequency[] = [
   }),
 ];
 const RECENT_PAYMENT_COUNT = 12;
+/** Patterns compete on this many of the latest payments, and only the best is extended over the rest. */
+const SAMPLE_PAYMENT_COUNT = 30;
 const MAX_CONSECUTIVE_MISSES = 2;
 /** Of a run's occurrences, and of the payee's recent payments, at least this share must match. */
 const MIN_MATCH_RATIO = 0.75;
@@ -231,27 +233,30 @@ export function fitDates<Payment extends Dated>(
         countDaysBetween(recentPayments[index]!.date, date),
       ),
   );
+  const sample = payments.slice(-SAMPLE_PAYMENT_COUNT);
   const fits = FREQUENCIES.filter(
     ({ periodDays, toleranceDays }) =>
       Math.abs(medianGap - periodDays) <= toleranceDays + 1,
   ).flatMap((frequency) =>
     listPatterns(payments, frequency).map((pattern) => {
       const sequence = createDateSequence(pattern);
-      const matches = matchLatestRun(
-        payments,
-        sequence,
-        frequency.toleranceDays,
-      );
+      const matches = matchLatestRun(sample, sequence, frequency.toleranceDays);
       return { frequency, pattern, sequence, matches };
     }),
   );
-  return (
-    fits
-      .filter((fit) => isRegular(fit, payments))
-      .sort(
-        (left, right) =>
-          right.matches.length - left.matches.length ||
-          sumDrift(left) - sumDrift(right),
-      )[0] ?? null
-  );
+  const [bestFit] = fits
+    .filter((fit) => isRegular(fit, sample))
+    .sort(
+      (left, right) =>
+        right.matches.length - left.matches.length ||
+        sumDrift(left) - sumDrift(right),
+    );
+  if (!bestFit) return null;
+
+  const { sequence, frequency } = bestFit;
+  const fullFit = {
+    ...bestFit,
+    matches: matchLatestRun(payments, sequence, frequency.toleranceDays),
+  };
+  return isRegular(fullFit, payments) ? fullFit : bestFit;
 }

@@ -5,6 +5,7 @@ import {
   getDayOfMonth,
   type LocalDate,
 } from '../local-date';
+import { memoizeByText } from '../memoize';
 import type { Schedule, Transaction } from '../records';
 import {
   mapInSlices,
@@ -53,12 +54,6 @@ export type DetectionOptions = {
 /** A statement can be a month old. A bill that has been unpaid for longer has stopped. */
 const MAX_UNPAID_DAYS = 31;
 const GROUPS_PER_SLICE = 20;
-
-function getGroupKey(
-  item: Pick<Transaction, 'kind' | 'currency' | 'name'>,
-): string {
-  return `${item.kind}|${item.currency}|${getPayeeKey(item.name)}`;
-}
 
 function buildSuggestion(
   { frequency, pattern, sequence, matches }: DateFit<HistoryTransaction>,
@@ -158,6 +153,9 @@ export function* detectRecurringTransactionsInSlices(
   transactions: readonly HistoryTransaction[],
   { today, schedules = [] }: DetectionOptions,
 ): SlicedTask<ScheduleSuggestion[]> {
+  const getCachedPayeeKey = memoizeByText(getPayeeKey);
+  const getGroupKey = (item: HistoryTransaction | ExistingSchedule): string =>
+    `${item.kind}|${item.currency}|${getCachedPayeeKey(item.name)}`;
   const paymentsByKey = new Map<string, HistoryTransaction[]>();
   const groupTask = mapInSlices(transactions, (transaction) => {
     if (transaction.date > today) return;

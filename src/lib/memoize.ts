@@ -1,0 +1,10 @@
+/** Computes each distinct `text` once. The cache lasts as long as the returned function. */
+export function memoizeByText<Result>(
+  compute: (text: string) => Result,
+): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    if (!results.has(text)) results.set(text, compute(text));
+    return results.get(text) as Result;
+  };
+}
