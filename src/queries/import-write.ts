@@ -19,7 +19,7 @@ export type ImportWriteController = {
 
 export function useImportWrite(): ImportWriteController {
   const { write, isPending } = useWrite();
-  const { haptics } = useServices();
+  const { haptics, notifications } = useServices();
   const today = useToday();
   const reminderDaysBefore = useSettings(
     (settings) => settings.reminderDefaultDays,
@@ -44,12 +44,19 @@ export function useImportWrite(): ImportWriteController {
     async importContent(content) {
       setProgress(0);
       const result = await write(
-        (database) =>
-          saveImport(database, content, {
+        async (database) => {
+          // A refusal does not stop the import: the bill then shows that notifications are off.
+          if (
+            content.schedules.some(({ reminderEnabled }) => reminderEnabled)
+          ) {
+            await notifications.requestPermission().catch(() => undefined);
+          }
+          return saveImport(database, content, {
             today,
             reminderDaysBefore,
             onProgress: setProgress,
-          }),
+          });
+        },
         {
           // The result screen has its own Undo. The toast is for a user who left meanwhile.
           successMessage: () =>

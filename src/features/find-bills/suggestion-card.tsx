@@ -22,7 +22,7 @@ export function SuggestionCard({
 }: {
   suggestion: ScheduleSuggestion;
 }): ReactElement {
-  const { fields, payments, nextDate } = suggestion;
+  const { fields, payments, missedDates, nextDate } = suggestion;
   const { colors } = useTheme();
   const { formatCount, formatDate, formatShortMonthYear } = useFormatter();
   const today = useToday();
@@ -46,13 +46,23 @@ export function SuggestionCard({
       <View style={[styles.footer, { borderColor: colors.border }]}>
         <View accessible style={styles.history}>
           <Text variant="caption">
-            {fields.kind === 'income' ? 'Next expected' : 'Next due'}{' '}
+            {nextDate < today ? 'Was' : 'Next'}{' '}
+            {fields.kind === 'income' ? 'expected' : 'due'}{' '}
             {formatDate(nextDate, today)}
           </Text>
           <Text variant="caption" color="textSecondary">
             {formatCount(payments.length, 'payment')} since{' '}
             {formatShortMonthYear(fields.startDate)}
           </Text>
+          {missedDates.length > 0 && (
+            <Text variant="caption" color="textSecondary">
+              Skips{' '}
+              {missedDates.length === 1
+                ? formatDate(missedDates[0]!, today)
+                : formatCount(missedDates.length, 'date')}
+              : no payment found
+            </Text>
+          )}
         </View>
         {scheduleId ? (
           <Button

@@ -125,7 +125,7 @@ export function FormatFields({
         {table.legacyEncoding && (
           <OptionField
             icon={Languages}
-            label="Letters"
+            label="Alphabet"
             footer="Change this if accented or other letters look wrong."
             options={listEncodingOptions(table.legacyEncoding)}
             value={table.legacyEncoding}

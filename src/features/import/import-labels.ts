@@ -77,6 +77,12 @@ export function explainRefusal(
         message:
           'It is empty, or has only column names. Export it again with some payments in it.',
       };
+    case 'invalidText':
+      return {
+        title: 'This file isn’t readable text',
+        message:
+          'Some of its characters are damaged, or it isn’t a CSV. Open it in Excel or Numbers and export it as CSV in UTF-8.',
+      };
     case 'notCsv':
       return {
         title: 'This isn’t a CSV of payments',

@@ -55,13 +55,16 @@ export function ImportPreviewForm({
       {progress !== null && (
         <JobProgressBar label="Updating the preview" progress={progress} />
       )}
-      {importable && (
-        <Button
-          label={`Import ${describePlannedRecords(importable.plan, formatter)}`}
-          isBusy={progress !== null}
-          onPress={() => onImport(importable)}
-        />
-      )}
+      <Button
+        label={
+          importable
+            ? `Import ${describePlannedRecords(importable.plan, formatter)}`
+            : 'Import'
+        }
+        isBusy={progress !== null}
+        isDisabled={!importable}
+        onPress={() => importable && onImport(importable)}
+      />
     </>
   );
 

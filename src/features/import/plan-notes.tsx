@@ -1,11 +1,13 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Tags from 'lucide-react-native/icons/tags';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { ListGroup } from '../../components/list-group';
 import { ListRow } from '../../components/list-row';
 import { useFormatter } from '../../components/use-formatter';
 import type { ImportPlan } from '../../db/import';
 import type { SkippedRow } from '../../lib/csv-import';
+import { useToday } from '../../stores/device-store';
 import { SkippedRowsField } from './skipped-rows';
 
 type PlanNotesProps = {
@@ -22,8 +24,17 @@ export function PlanNotes({
 }: PlanNotesProps): ReactElement | null {
   const { formatCount, formatNumber } = useFormatter();
   const { duplicateCount = 0, newCategories = [] } = plan ?? {};
-  if (skippedRows.length + duplicateCount + newCategories.length === 0)
+  const today = useToday();
+  const futureCount = useMemo(
+    () => plan?.payments.filter(({ row }) => row.date > today).length ?? 0,
+    [plan, today],
+  );
+  if (
+    skippedRows.length + duplicateCount + futureCount + newCategories.length ===
+    0
+  ) {
     return null;
+  }
 
   const categoryNames = newCategories
     .slice(0, NAMED_CATEGORY_COUNT)
@@ -37,6 +48,13 @@ export function PlanNotes({
           icon={CopyCheck}
           label={`${formatCount(duplicateCount, 'row')} already in Dueline`}
           subtitle="Not added again"
+        />
+      )}
+      {futureCount > 0 && (
+        <ListRow
+          icon={CalendarClock}
+          label={`${formatCount(futureCount, 'payment')} dated after today`}
+          subtitle="Counted as paid"
         />
       )}
       {newCategories.length > 0 && (

@@ -21,7 +21,7 @@ function buildPrompt(
       return {
         title: `Which date is ${failure.example.value}?`,
         message:
-          'The dates in this file can be read more than one way. Your answer applies to all of them.',
+          'This file’s dates can be read more than one way. Your answer applies to them all.',
         answers: failure.candidates.map(({ order, date }) => ({
           label: `${formatDateWithYear(date)} · ${DATE_ORDER_LABELS[order]}`,
           choices: { dateOrder: order },

@@ -40,7 +40,8 @@ export function* decodeText(
   if (label === null) return null;
 
   try {
-    const decoder = new TextDecoder(label, { fatal: true });
+    // A wrong choice shows in the preview, where the user can change it.
+    const decoder = new TextDecoder(label, { fatal: encoding === undefined });
     const parts: string[] = [];
     for (let start = 0; start < bytes.length; start += BYTES_PER_SLICE) {
       if (start > 0) yield 0.5 + start / bytes.length / 2;

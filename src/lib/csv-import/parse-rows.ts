@@ -12,6 +12,7 @@ import {
   getContentKey,
   getSubscriptionKey,
 } from './import-key';
+import { endsWithTotal } from './row-filter';
 import {
   getCell,
   type ScanContext,
@@ -135,6 +136,11 @@ export function* parseRows(
   });
   yield* scaleProgress(buildTask, 0.5, 1);
 
+  if (source === 'generic' && endsWithTotal(rows)) {
+    const { rowNumber } = rows.pop()!;
+    const row = table.rows.find((item) => item.rowNumber === rowNumber)!;
+    skippedRows.push({ ...row, reason: 'totalRow' });
+  }
   if (rows.length === 0 && schedules.length === 0) {
     return { ok: false, reason: 'noValidRows', skippedRows };
   }

@@ -167,7 +167,7 @@ export function* readTable(
     return { ok: false, reason: 'fileTooLarge' };
   }
   const decoded = yield* scaleProgress(decodeText(bytes, encoding), 0, 0.5);
-  if (decoded === null) return { ok: false, reason: 'notCsv' };
+  if (decoded === null) return { ok: false, reason: 'invalidText' };
   const { text } = decoded;
   if (isBlank(text)) return { ok: false, reason: 'noRows' };
 

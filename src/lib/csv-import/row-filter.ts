@@ -1,7 +1,9 @@
+import { sumNumbers } from '../arrays';
 import { createCellReader } from './columns';
 import { normalizeKeyword } from './header-names';
 import type {
   ColumnMapping,
+  ImportRow,
   ImportSource,
   ImportTable,
   SkipReason,
@@ -16,6 +18,22 @@ const UNPAID_STATUS =
 
 export function hasTotalLabel(cells: readonly string[]): boolean {
   return cells.some((cell) => TOTAL_LABEL.test(normalizeKeyword(cell)));
+}
+
+/** Total is also a chain of fuel stations, so a dated row is a total only when it is the sum of the rows above. */
+export function endsWithTotal(rows: readonly ImportRow[]): boolean {
+  const lastRow = rows.at(-1);
+  if (!lastRow || !hasTotalLabel([lastRow.name])) return false;
+
+  const signedAmounts = rows
+    .slice(0, -1)
+    .map(({ kind, amountMinor }) =>
+      kind === 'income' ? amountMinor : -amountMinor,
+    );
+  return (
+    rows.length > 2 &&
+    Math.abs(sumNumbers(signedAmounts)) === lastRow.amountMinor
+  );
 }
 
 function getMedianCellCount({ rows }: ImportTable): number {

@@ -116,7 +116,8 @@ export type SkippedRow = TableRow & RowError;
 export type TableFailure =
   | {
       ok: false;
-      reason: 'fileTooLarge' | 'tooManyRows' | 'noRows' | 'notCsv';
+      reason:
+        'fileTooLarge' | 'tooManyRows' | 'noRows' | 'invalidText' | 'notCsv';
     }
   | { ok: false; reason: 'malformedQuotes'; rowNumber: number };
 

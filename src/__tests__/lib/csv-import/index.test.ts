@@ -12,6 +12,7 @@ import {
 const SETTINGS = { seed: 9, numRuns: 400 };
 const FAILURE_REASONS = [
   'noRows',
+  'invalidText',
   'notCsv',
   'malformedQuotes',
   'missingDateColumn',

@@ -137,8 +137,15 @@ describe('other files', () => {
     expect(listSkipReasons(parseLines([HEADER, RENT, line]))).toEqual([reason]);
   });
 
+  it('skips a dated total that is the sum of the rows above', () => {
+    const result = parseLines([HEADER, RENT, RENT, '2026-11-30,Total,1900,']);
+    expect(listSkipReasons(result)).toEqual(['totalRow']);
+  });
+
   it('reads a dated payment to a company named Total', () => {
-    expect(parseLines([HEADER, '2026-11-04,Total,60,']).rows).toHaveLength(1);
+    expect(
+      parseLines([HEADER, RENT, RENT, '2026-11-04,Total,60,']).rows,
+    ).toHaveLength(3);
   });
 
   it('gives identical rows different keys', () => {

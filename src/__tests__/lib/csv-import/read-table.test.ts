@@ -129,9 +129,18 @@ describe('refusals', () => {
     expect(parseLines(lines)).toEqual({ ok: false, reason });
   });
 
+  it('refuses UTF-8 with a damaged character', () => {
+    const text = `${CLEAN_TEXT}${`${RENT}\n`.repeat(200)}2026-11-21,Caf`;
+    const bytes = Buffer.concat([
+      Buffer.from(text),
+      Buffer.from('é,7', 'latin1'),
+    ]);
+    expect(parseBytes(bytes).reason).toBe('invalidText');
+  });
+
   it('refuses a zip archive', () => {
     const bytes = Uint8Array.from([0x50, 0x4b, 3, 4, 0, 0, 0xff, 0x93, 8, 0]);
-    expect(parseBytes(bytes).reason).toBe('notCsv');
+    expect(parseBytes(bytes).reason).toBe('invalidText');
   });
 
   it.each([1, 30_000])(
