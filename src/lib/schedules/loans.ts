@@ -1,4 +1,14 @@
+import {
+  fromDayNumber,
+  getDateInMonth,
+  getDayOfMonth,
+  getMonthNumber,
+  type LocalDate,
+  MIN_DATE,
+  toDayNumber,
+} from '../local-date';
 import type { Cadence, Schedule } from '../records';
+import { createDateSequence } from '../recurrence';
 
 export type LoanTerms = {
   principalMinor: number;
@@ -58,4 +68,39 @@ export function formatAnnualRate(
   decimalSeparator: string,
 ): string {
   return `${annualRateBasisPoints / 100}%`.replace('.', decimalSeparator);
+}
+
+type PlanStart = Pick<Schedule, 'startDate' | 'monthDays'>;
+
+/** The start of a plan whose payment number `paidCount + 1` is due on `nextDate`. Null when that is before `MIN_DATE`. */
+export function findPlanStart(
+  nextDate: LocalDate,
+  paidCount: number,
+  cadence: Cadence,
+): PlanStart | null {
+  const { intervalUnit, intervalCount, monthWeekday } = cadence;
+  if (intervalUnit === 'day' || intervalUnit === 'week') {
+    const dayStep = intervalCount * (intervalUnit === 'week' ? 7 : 1);
+    const dayNumber = toDayNumber(nextDate) - paidCount * dayStep;
+    if (dayNumber < toDayNumber(MIN_DATE)) return null;
+    return { startDate: fromDayNumber(dayNumber), monthDays: null };
+  }
+
+  const monthStep = intervalCount * (intervalUnit === 'year' ? 12 : 1);
+  const earliestMonth = getMonthNumber(nextDate) - paidCount * monthStep;
+  if (earliestMonth < getMonthNumber(MIN_DATE)) return null;
+
+  const anchorDay = getDayOfMonth(nextDate);
+  const monthDays = monthWeekday ? null : (cadence.monthDays ?? [anchorDay]);
+  const sequence = createDateSequence({
+    ...cadence,
+    monthDays,
+    startDate: getDateInMonth(earliestMonth, 1),
+  });
+  const startDate = sequence.getDate(
+    sequence.countDatesBefore(nextDate) - paidCount,
+  );
+  // A start in a shorter month cannot carry a day such as the 31st, so `monthDays` does.
+  const hasAnchorDay = getDayOfMonth(startDate) === anchorDay;
+  return { startDate, monthDays: hasAnchorDay ? cadence.monthDays : monthDays };
 }

@@ -1,0 +1,143 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Button } from '../../components/button';
+import { FormScreen } from '../../components/form-screen';
+import { ListGroup } from '../../components/list-group';
+import { useDiscardGuard } from '../../components/use-discard-guard';
+import { updateSchedule } from '../../db/schedules';
+import { pickChangedFields } from '../../lib/forms/changed-fields';
+import {
+  addChangedDetails,
+  canChangeTerms,
+  createPlanEditSchema,
+  type PlanEdit,
+  type SavedPlan,
+  toPlanInput,
+} from '../../lib/forms/plan-edit';
+import type {
+  PlanFormContext,
+  PlanTermsInput,
+} from '../../lib/forms/plan-input';
+import type { Ledger } from '../../lib/schedules/ledger';
+import { getDefaultEffectiveDate } from '../../lib/schedules/revision';
+import { useWrite } from '../../queries/use-write';
+import { useToday } from '../../stores/device-store';
+import { AppliesFromField } from '../schedule-fields/applies-from-field';
+import { PlanCategoryField, PlanNameField, PlanOptions } from './detail-fields';
+import { IntervalField } from './interval-field';
+import { PlanPreview, PreviewHint } from './plan-preview';
+import {
+  DueDateField,
+  PaymentCountField,
+  PlanAmountField,
+} from './term-fields';
+import { usePlanField } from './use-plan-field';
+import {
+  type PlanOutput,
+  usePlanForm,
+  usePlanFormContext,
+} from './use-plan-form';
+
+function EffectiveDateField({ ledger }: { ledger: Ledger }): ReactElement {
+  const today = useToday();
+  const { value, onChange, error } = usePlanField('terms.effectiveDate');
+  return (
+    <AppliesFromField
+      ledger={ledger}
+      changesDates
+      value={value ?? getDefaultEffectiveDate(ledger, today, true)}
+      onChange={onChange}
+      error={error}
+    />
+  );
+}
+
+export function EditPlanForm(props: SavedPlan): ReactElement {
+  // The form is compared with the plan as it opened, so a change from another device is not read as an edit.
+  const [plan] = useState(props);
+  const { ledger, payments } = plan;
+  const { schedule } = ledger;
+  const context = usePlanFormContext();
+  const [initialInput] = useState(() => toPlanInput(ledger, context));
+  const createSchema = useCallback(
+    (input: PlanTermsInput, formContext: PlanFormContext) =>
+      createPlanEditSchema(plan, input, formContext),
+    [plan],
+  );
+  const { form, termsInput, terms, pendingMessage } = usePlanForm(
+    initialInput,
+    createSchema,
+  );
+  const { write, isPending } = useWrite();
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
+  const changedTerms = pickChangedFields(initialInput.terms, termsInput);
+  const changesDates = 'date' in changedTerms || 'cadence' in changedTerms;
+
+  async function saveEdit(output: PlanOutput<PlanEdit>): Promise<void> {
+    const { today } = context;
+    const revision = addChangedDetails(
+      output.terms.revision,
+      schedule,
+      output.details,
+      today,
+    );
+    const result = await write(
+      (database) => updateSchedule(database, schedule.id, revision, today),
+      { successMessage: `${output.details.name} updated` },
+    );
+    if (result.ok) leaveScreen();
+  }
+
+  const termsContent = (
+    <>
+      <PlanAmountField
+        amountMode="total"
+        isCurrencyLocked={payments.length > 0}
+      />
+      <ListGroup
+        footer={
+          'amountText' in changedTerms || 'paymentCount' in changedTerms
+            ? 'Paid and overdue payments stay as they are. The rest is split over those to come.'
+            : undefined
+        }
+      >
+        <PlanNameField />
+        <PaymentCountField />
+        <DueDateField label="Next due date" />
+        <IntervalField startDate={termsInput.date} />
+        {changesDates && <EffectiveDateField ledger={ledger} />}
+        <PlanCategoryField kind={schedule.kind} />
+      </ListGroup>
+      {terms ? (
+        <PlanPreview ledger={terms.ledger} payments={payments} />
+      ) : (
+        <PreviewHint message={pendingMessage} />
+      )}
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title="Edit plan"
+        footer={
+          <Button
+            label="Save plan"
+            isBusy={isPending}
+            onPress={form.handleSubmit(saveEdit)}
+          />
+        }
+      >
+        {canChangeTerms(ledger) ? (
+          termsContent
+        ) : (
+          <ListGroup footer="The total and the dates can’t change while a plan is paid off or archived.">
+            <PlanNameField />
+            <PlanCategoryField kind={schedule.kind} />
+          </ListGroup>
+        )}
+        <PlanOptions kind={schedule.kind} />
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,94 @@
+import { router, useNavigation } from 'expo-router';
+import { useDiscardGuard } from '../../components/use-discard-guard';
+import { closeScreen } from '../../components/close-screen';
+import type { Database } from '../../db/database';
+import { createSchedule } from '../../db/schedule-creation';
+import type { NewPlan } from '../../lib/forms/new-plan';
+import { toDetailFields } from '../../lib/forms/plan-input';
+import {
+  getPastPaymentsRoute,
+  getScheduleRoute,
+  getTransactionRoute,
+  type PlanEditorParameters,
+} from '../../lib/routes';
+import { sumUnpaidBefore } from '../../lib/schedules/unpaid-totals';
+import { useWrite } from '../../queries/use-write';
+import { useToday } from '../../stores/device-store';
+import type { PlanOutput } from './use-plan-form';
+
+export type PlanOrigin = Pick<
+  PlanEditorParameters,
+  'draftId' | 'convertedTransactionId'
+>;
+
+type SaveNewPlan = {
+  savePlan: (output: PlanOutput<NewPlan>) => Promise<void>;
+  isPending: boolean;
+};
+
+/** A link must not overwrite a schedule by naming its id. */
+async function selectPlanId(
+  database: Database,
+  draftId: string | undefined,
+): Promise<string> {
+  if (!draftId) return database.createId();
+  const ledger = await database.read((session) => session.findLedger(draftId));
+  return ledger ? database.createId() : draftId;
+}
+
+export function useSaveNewPlan(
+  { draftId, convertedTransactionId }: PlanOrigin,
+  isDirty: boolean,
+): SaveNewPlan {
+  const today = useToday();
+  const navigation = useNavigation();
+  const { write, isPending } = useWrite();
+  const { leaveScreen } = useDiscardGuard(isDirty);
+
+  /** The number of screens above that of `transactionId`, or 0 when it is not open. */
+  function countScreensAbove(transactionId: string): number {
+    const { pathname } = getTransactionRoute(transactionId);
+    const routes = [...(navigation.getState()?.routes ?? [])].reverse();
+    return Math.max(
+      0,
+      routes.findIndex(({ name }) => `/${name}` === pathname),
+    );
+  }
+
+  function showSavedPlan(scheduleId: string, hasPastDates: boolean): void {
+    if (convertedTransactionId) {
+      // The plan has replaced the transaction, so its screen replaces the transaction's.
+      const screenCount = countScreensAbove(convertedTransactionId);
+      if (screenCount > 0) router.dismiss(screenCount);
+      router.replace(getScheduleRoute(scheduleId));
+      if (hasPastDates) router.push(getPastPaymentsRoute(scheduleId));
+    } else if (hasPastDates) {
+      router.replace(getPastPaymentsRoute(scheduleId));
+    } else {
+      closeScreen();
+    }
+  }
+
+  async function savePlan({
+    terms,
+    details,
+  }: PlanOutput<NewPlan>): Promise<void> {
+    const { ledger, paidCount, downPayment } = terms;
+    const options = { today, paidCount, downPayment, convertedTransactionId };
+    const result = await write(
+      async (database) => {
+        const id = await selectPlanId(database, draftId);
+        const fields = toDetailFields(details, today);
+        const draft = { ...ledger.schedule, ...fields, id };
+        return createSchedule(database, draft, options);
+      },
+      { successMessage: `${details.name} added` },
+    );
+    if (!result.ok) return;
+
+    const hasPastDates = sumUnpaidBefore(ledger, today).count > 0;
+    leaveScreen(() => showSavedPlan(result.value, hasPastDates));
+  }
+
+  return { savePlan, isPending };
+}
