@@ -11,6 +11,7 @@ import type { PastPaymentBatch } from '../../lib/schedules/past-payments';
 import { getSeriesDate } from '../../lib/schedules/series';
 import { useCategoryIndex } from '../../queries/category-index';
 import { spacing } from '../../theme';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 import type { SelectionStore } from './selection-store';
 
 type PastPaymentsHeaderProps = {
@@ -31,7 +32,7 @@ export function PastPaymentsHeader({
     dates.some((date) => !uncheckedDates.has(date)),
   );
   const firstDate = formatDateWithYear(getSeriesDate(series, 0));
-  const verb = schedule.kind === 'income' ? 'received' : 'paid';
+  const verb = LABELS_BY_KIND[schedule.kind].paid.toLowerCase();
 
   return (
     <View style={styles.header}>

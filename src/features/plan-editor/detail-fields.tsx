@@ -5,6 +5,7 @@ import { ListGroup } from '../../components/list-group';
 import { TextField } from '../../components/text-field';
 import type { Kind } from '../../lib/records';
 import { CategoryField } from '../categories/category-field';
+import { ReminderFields } from '../reminders/reminder-fields';
 import { AutopayField } from '../schedule-fields/autopay-field';
 import { usePlanField } from './use-plan-field';
 
@@ -44,9 +45,15 @@ function NoteField(): ReactElement {
 }
 
 export function PlanOptions({ kind }: { kind: Kind }): ReactElement {
+  const reminder = usePlanField('details.reminder');
   const autopay = usePlanField('details.isAutopayOn');
   return (
     <ListGroup>
+      <ReminderFields
+        value={reminder.value}
+        onChange={reminder.onChange}
+        offersAdvanceNotice
+      />
       <AutopayField
         kind={kind}
         value={autopay.value}

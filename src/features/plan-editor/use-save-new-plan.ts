@@ -1,6 +1,6 @@
 import { router, useNavigation } from 'expo-router';
-import { useDiscardGuard } from '../../components/use-discard-guard';
 import { closeScreen } from '../../components/close-screen';
+import { useDiscardGuard } from '../../components/use-discard-guard';
 import type { Database } from '../../db/database';
 import { createSchedule } from '../../db/schedule-creation';
 import type { NewPlan } from '../../lib/forms/new-plan';
@@ -45,21 +45,16 @@ export function useSaveNewPlan(
   const { write, isPending } = useWrite();
   const { leaveScreen } = useDiscardGuard(isDirty);
 
-  /** The number of screens above that of `transactionId`, or 0 when it is not open. */
-  function countScreensAbove(transactionId: string): number {
+  function isOverTransactionScreen(transactionId: string): boolean {
+    const previousRoute = navigation.getState()?.routes.at(-2);
     const { pathname } = getTransactionRoute(transactionId);
-    const routes = [...(navigation.getState()?.routes ?? [])].reverse();
-    return Math.max(
-      0,
-      routes.findIndex(({ name }) => `/${name}` === pathname),
-    );
+    return `/${previousRoute?.name}` === pathname;
   }
 
   function showSavedPlan(scheduleId: string, hasPastDates: boolean): void {
     if (convertedTransactionId) {
       // The plan has replaced the transaction, so its screen replaces the transaction's.
-      const screenCount = countScreensAbove(convertedTransactionId);
-      if (screenCount > 0) router.dismiss(screenCount);
+      if (isOverTransactionScreen(convertedTransactionId)) router.back();
       router.replace(getScheduleRoute(scheduleId));
       if (hasPastDates) router.push(getPastPaymentsRoute(scheduleId));
     } else if (hasPastDates) {

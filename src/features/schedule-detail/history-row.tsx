@@ -9,6 +9,7 @@ import { getOccurrenceRoute, getTransactionRoute } from '../../lib/routes';
 import { isOpenEnded, type Occurrence } from '../../lib/schedules/occurrences';
 import type { HistoryEntry } from '../../lib/schedules/payment-history';
 import { useToday } from '../../stores/device-store';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 
 const COUNTDOWN_DAY_COUNT = 30;
 const ROLE_LABELS = { downPayment: 'Down payment', payoff: 'Paid off' };
@@ -24,7 +25,7 @@ type PaymentRowProps = { payment: Transaction; occurrence: Occurrence | null };
 function PaymentRow({ payment, occurrence }: PaymentRowProps): ReactElement {
   const today = useToday();
   const { formatDate, formatDateWithYear } = useFormatter();
-  const paidLabel = payment.kind === 'income' ? 'Received' : 'Paid';
+  const paidLabel = LABELS_BY_KIND[payment.kind].paid;
   const date = occurrence?.date ?? payment.date;
 
   function getSubtitle(): string | undefined {
@@ -43,7 +44,7 @@ function PaymentRow({ payment, occurrence }: PaymentRowProps): ReactElement {
       subtitle={subtitle}
       amountCaption={subtitle ? undefined : paidLabel}
       amount={payment}
-      onPress={() => router.push(getTransactionRoute(payment.id))}
+      onPress={() => router.navigate(getTransactionRoute(payment.id))}
     />
   );
 }
@@ -83,7 +84,7 @@ function PlannedRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
         isEstimate: occurrence.isEstimated,
       }}
       onPress={() =>
-        router.push(
+        router.navigate(
           getOccurrenceRoute({ scheduleId: schedule.id, occurrenceDate }),
         )
       }

@@ -12,6 +12,7 @@ import {
 } from '../../lib/schedules/schedule-progress';
 import { useToday } from '../../stores/device-store';
 import { spacing } from '../../theme';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 import { getPayoffRoute } from './routes';
 import { useScheduleActions } from './use-schedule-actions';
 
@@ -38,7 +39,7 @@ export function ScheduleButtons({
   }
 
   const next = findNextUnpaidOccurrence(ledger, MIN_DATE, today);
-  const verb = schedule.kind === 'income' ? 'received' : 'paid';
+  const verb = LABELS_BY_KIND[schedule.kind].paid.toLowerCase();
   return (
     <View style={styles.buttons}>
       {next && (
@@ -46,7 +47,7 @@ export function ScheduleButtons({
           label={isOneOff(schedule) ? `Mark ${verb}` : `Mark next ${verb}`}
           style={styles.primaryButton}
           onPress={() =>
-            router.push(
+            router.navigate(
               getOccurrenceRoute({
                 scheduleId,
                 occurrenceDate: next.occurrenceDate,
@@ -68,7 +69,7 @@ export function ScheduleButtons({
           variant="secondary"
           label="Pay off"
           style={styles.secondaryButton}
-          onPress={() => router.push(getPayoffRoute(scheduleId))}
+          onPress={() => router.navigate(getPayoffRoute(scheduleId))}
         />
       )}
     </View>

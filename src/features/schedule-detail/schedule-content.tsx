@@ -57,7 +57,7 @@ export function ScheduleContent({
   const hiddenUnpaidCount = countUnpaidEntries(entries.slice(0, start));
   const pastPaymentsAction = {
     label: 'Add past payments',
-    onPress: () => router.push(getPastPaymentsRoute(ledger.schedule.id)),
+    onPress: () => router.navigate(getPastPaymentsRoute(ledger.schedule.id)),
   };
   const hasOverdue = sumUnpaidBefore(ledger, today).count > 0;
 

@@ -24,6 +24,7 @@ import {
   type UnpaidTotal,
 } from '../../lib/schedules/unpaid-totals';
 import { useToday } from '../../stores/device-store';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 
 type HeroProps = { ledger: Ledger };
 
@@ -50,7 +51,7 @@ function HeroAmount({
 }
 
 function getPaidLabel({ schedule }: Ledger): string {
-  return schedule.kind === 'income' ? 'Received' : 'Paid';
+  return LABELS_BY_KIND[schedule.kind].paid;
 }
 
 /** The status when it is not plainly active, and otherwise the rule of a repeating bill. */
@@ -105,7 +106,7 @@ function OpenEndedHero({ ledger }: HeroProps): ReactElement {
 
   const { schedule, payments } = ledger;
   const nextYear = { from: today, to: addDays(addMonths(today, 12), -1) };
-  const verb = schedule.kind === 'income' ? 'expected' : 'due';
+  const verb = LABELS_BY_KIND[schedule.kind].unpaid.toLowerCase();
   return (
     <HeroCard
       label={`Next ${verb} ${next.date === today ? 'today' : formatDate(next.date, today)}`}
