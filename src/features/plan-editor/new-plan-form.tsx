@@ -116,6 +116,7 @@ export function NewPlanForm({
             ledger={terms.ledger}
             interestMinor={terms.interestMinor}
             showsTotal={isLoan}
+            showsForecast={kind === 'expense'}
           />
         ) : (
           <PreviewHint message={pendingMessage} />

@@ -2,26 +2,43 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { closeScreen } from '../../components/close-screen';
 import { EmptyState } from '../../components/empty-state';
-import { QueryContent } from '../../components/query-content';
 import { Screen } from '../../components/screen';
 import { useFormatter } from '../../components/use-formatter';
-import { readTransactionDetail } from '../../db/transactions';
 import type { PlanEditorParameters } from '../../lib/routes';
 import { useScheduleWithPayments } from '../../queries/schedule-with-payments';
-import { useDatabaseQuery } from '../../queries/use-database-query';
+import { useTransactionDetail } from '../../queries/transaction-detail';
+import { RecordLoader } from '../entry-editor/record-loader';
 import { ScheduleNotFound } from '../schedule-detail/schedule-not-found';
 import { EditPlanForm } from './edit-plan-form';
 import { NewPlanForm } from './new-plan-form';
 
 function SavedPlanEditor({ scheduleId }: { scheduleId: string }): ReactElement {
-  const query = useScheduleWithPayments(scheduleId);
-  if (query.data?.ledger.schedule.type === 'installment') {
-    return <EditPlanForm key={query.data.ledger.schedule.id} {...query.data} />;
-  }
   return (
-    <Screen title="Edit plan">
-      <QueryContent query={query}>{() => <ScheduleNotFound />}</QueryContent>
-    </Screen>
+    <RecordLoader
+      query={useScheduleWithPayments(scheduleId)}
+      notFoundState={<ScheduleNotFound />}
+    >
+      {(plan) =>
+        plan.ledger.schedule.type === 'installment' ? (
+          <EditPlanForm key={plan.ledger.schedule.id} {...plan} />
+        ) : (
+          <Screen title="">
+            <ScheduleNotFound />
+          </Screen>
+        )
+      }
+    </RecordLoader>
+  );
+}
+
+function NothingToConvert(): ReactElement {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="Nothing to convert"
+      message="This payment was deleted, or it already belongs to a bill or plan."
+      action={{ label: 'Go back', onPress: closeScreen }}
+    />
   );
 }
 
@@ -31,36 +48,30 @@ function ConversionEditor({
   transactionId: string;
 }): ReactElement {
   const { formatAmountInput } = useFormatter();
-  const query = useDatabaseQuery(['transaction', transactionId], (database) =>
-    readTransactionDetail(database, transactionId),
-  );
-
-  // Replacing a schedule's payment would make its occurrence unpaid again.
-  if (query.data && !query.data.schedule) {
-    const { transaction } = query.data;
-    const { amountMinor, currency } = transaction;
-    const amountText = formatAmountInput(amountMinor, currency);
-    return (
-      <NewPlanForm
-        key={transaction.id}
-        prefill={{ ...transaction, amountText }}
-        convertedTransactionId={transaction.id}
-      />
-    );
-  }
   return (
-    <Screen title="Installment plan">
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon={SearchX}
-            title="Nothing to convert"
-            message="This payment was deleted, or it already belongs to a bill or plan."
-            action={{ label: 'Go back', onPress: closeScreen }}
+    <RecordLoader
+      query={useTransactionDetail(transactionId)}
+      notFoundState={<NothingToConvert />}
+    >
+      {({ transaction, schedule }) => {
+        // Replacing a schedule's payment would make its occurrence unpaid again.
+        if (schedule)
+          return (
+            <Screen title="">
+              <NothingToConvert />
+            </Screen>
+          );
+        const { id, amountMinor, currency } = transaction;
+        const amountText = formatAmountInput(amountMinor, currency);
+        return (
+          <NewPlanForm
+            key={id}
+            prefill={{ ...transaction, amountText }}
+            convertedTransactionId={id}
           />
-        )}
-      </QueryContent>
-    </Screen>
+        );
+      }}
+    </RecordLoader>
   );
 }
 

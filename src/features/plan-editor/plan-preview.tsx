@@ -17,6 +17,7 @@ import {
 } from '../../lib/schedules/schedule-progress';
 import { useToday } from '../../stores/device-store';
 import { spacing } from '../../theme';
+import { PlanEffectNote } from '../insights/plan-effect-note';
 import { PreviewRows } from './preview-rows';
 
 type PlanPreviewProps = {
@@ -27,6 +28,7 @@ type PlanPreviewProps = {
   interestMinor?: number;
   /** For a form whose large amount is not the total. */
   showsTotal?: boolean;
+  showsForecast?: boolean;
 };
 
 export const PlanPreview = memo(function PlanPreview({
@@ -34,6 +36,7 @@ export const PlanPreview = memo(function PlanPreview({
   payments = [],
   interestMinor = 0,
   showsTotal = false,
+  showsForecast = true,
 }: PlanPreviewProps): ReactElement {
   const today = useToday();
   const { formatMonthYear } = useFormatter();
@@ -75,6 +78,7 @@ export const PlanPreview = memo(function PlanPreview({
         </Card>
       )}
       <PreviewRows ledger={ledger} payments={payments} />
+      {showsForecast && <PlanEffectNote ledger={ledger} />}
     </View>
   );
 });
