@@ -68,7 +68,13 @@ export async function expectAtomicWrite({ seed, write, error = IO_ERROR }) {
     const ledgers = await database.read((session) => session.listLedgers());
     return {
       rows: await readAllRows(connection),
-      ledgers: new Map(ledgers.map((ledger) => [ledger.schedule.id, ledger])),
+      // A ledger also holds closures, which never compare equal.
+      ledgers: Object.fromEntries(
+        ledgers.map(({ schedule, payments }) => [
+          schedule.id,
+          { schedule, payments },
+        ]),
+      ),
     };
   }
 
