@@ -15,7 +15,11 @@ const ROWS = [
     label: 'Skips and changes',
     icon: SkipForward,
   },
-  { recordType: 'category', label: 'Categories', icon: Shapes },
+  {
+    recordType: 'category',
+    label: 'Categories and subcategories',
+    icon: Shapes,
+  },
 ] as const;
 
 type RecordCountRowsProps = {
