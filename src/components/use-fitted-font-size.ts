@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 // The widest digit of Manrope ExtraBold, as a fraction of the font size.
-const CHARACTER_WIDTH_RATIO = 0.64;
+const CHARACTER_WIDTH_RATIO = 0.68;
 
 /** The size of an amount's decimals relative to its whole part. */
 export const DECIMALS_SIZE_RATIO = 26 / 46;
