@@ -73,7 +73,7 @@ export function OccurrenceRow({
       actions={actions}
       itemKey={getOccurrenceItemKey(occurrence)}
       onPress={() =>
-        router.push(getOccurrenceRoute(getOccurrenceKey(occurrence)))
+        router.navigate(getOccurrenceRoute(getOccurrenceKey(occurrence)))
       }
     />
   );

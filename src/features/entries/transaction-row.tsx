@@ -25,7 +25,12 @@ export function TransactionRow({
   const today = useToday();
   const { formatDayLabel } = useFormatter();
   const { id, name, kind, amountMinor, currency, date } = transaction;
-  const category = useCategoryIndex().getCategory(transaction.categoryId);
+  const { getCategory, getTopLevelCategory } = useCategoryIndex();
+  const category = getCategory(transaction.categoryId);
+  // The subtitle does not repeat the title: "Groceries" shows "Food".
+  const categoryName = [category, getTopLevelCategory(category.id)].find(
+    (candidate) => candidate.name !== name,
+  )?.name;
 
   return (
     <EntryRow
@@ -34,10 +39,10 @@ export function TransactionRow({
       title={name}
       subtitle={joinLabels([
         showsDate ? formatDayLabel(date, today) : LABELS_BY_KIND[kind].paid,
-        category.name !== name && category.name,
+        categoryName ?? null,
       ])}
       amount={{ amountMinor, currency, kind }}
-      onPress={() => router.push(getTransactionRoute(id))}
+      onPress={() => router.navigate(getTransactionRoute(id))}
     />
   );
 }

@@ -32,7 +32,7 @@ export function BacklogRow({ oldest, backlog }: BacklogRowProps): ReactElement {
         kind,
         isEstimate: isAmountEstimated,
       }}
-      onPress={() => router.push(getPastPaymentsRoute(id))}
+      onPress={() => router.navigate(getPastPaymentsRoute(id))}
     />
   );
 }

@@ -45,7 +45,7 @@ function AddButton(): ReactElement {
 
   function openQuickEntry(): void {
     haptics.playFeedback('impact');
-    router.push(QUICK_ENTRY_ROUTE);
+    router.navigate(QUICK_ENTRY_ROUTE);
   }
 
   return (
@@ -53,7 +53,7 @@ function AddButton(): ReactElement {
       icon={Plus}
       label="Add entry"
       variant="primary"
-      onPress={() => router.push(getEntryEditorRoute())}
+      onPress={() => router.navigate(getEntryEditorRoute())}
       onLongPress={openQuickEntry}
       accessibilityActions={[{ name: 'Quick Entry', label: 'Quick Entry' }]}
       onAccessibilityAction={openQuickEntry}

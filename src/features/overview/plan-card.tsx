@@ -47,7 +47,7 @@ export function PlanCard({ plan }: { plan: OpenPlan }): ReactElement {
   return (
     <Card
       accessibilityLabel={`${name}, ${subtitle}, ${paidText} ${paidLabel}, ${remainingText} remaining`}
-      onPress={() => router.push(getScheduleRoute(id))}
+      onPress={() => router.navigate(getScheduleRoute(id))}
     >
       <EntryRow
         variant="plain"
