@@ -4,12 +4,14 @@ import { parseOccurrenceKey } from '../../src/features/occurrence/occurrence-rou
 import { OverrideEditor } from '../../src/features/occurrence/override-editor';
 
 export default function OverrideEditorRoute(): ReactElement {
-  const occurrenceKey = parseOccurrenceKey(useLocalSearchParams());
+  const { amountText, ...parameters } = useLocalSearchParams();
+  const occurrenceKey = parseOccurrenceKey(parameters);
   // A link can change the parameters of the open route, which must then drop what was entered.
   return (
     <OverrideEditor
       key={JSON.stringify(occurrenceKey)}
       occurrenceKey={occurrenceKey}
+      amountText={amountText?.toString()}
     />
   );
 }

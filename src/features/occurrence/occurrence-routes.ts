@@ -12,10 +12,15 @@ export function parseOccurrenceKey(parameters: unknown): OccurrenceKey | null {
   return occurrenceKeySchema.safeParse(parameters).data ?? null;
 }
 
+type OverrideEditorParameters = OccurrenceKey & {
+  /** Carries over the text of the occurrence sheet's amount field. */
+  amountText: string;
+};
+
 /** "Change this one". */
-export function getOverrideEditorRoute(params: OccurrenceKey): {
+export function getOverrideEditorRoute(params: OverrideEditorParameters): {
   pathname: string;
-  params: OccurrenceKey;
+  params: OverrideEditorParameters;
 } {
   return { pathname: '/edit/occurrence', params };
 }

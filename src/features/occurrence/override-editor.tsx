@@ -28,14 +28,16 @@ import { useOccurrenceAmount } from './use-occurrence-amount';
 
 const TITLE = 'Change this one';
 
-function OverrideForm({ detail }: { detail: OccurrenceDetail }): ReactElement {
+type OverrideFormProps = { detail: OccurrenceDetail; amountText?: string };
+
+function OverrideForm({ detail, amountText }: OverrideFormProps): ReactElement {
   const { ledger, occurrence } = detail;
   const { name, type, currency } = ledger.schedule;
   const today = useToday();
   const { formatDate } = useFormatter();
   const formatAmount = useFormatAmount();
   const { write, isPending } = useWrite();
-  const amount = useOccurrenceAmount(occurrence);
+  const amount = useOccurrenceAmount(occurrence, amountText);
   const [date, setDate] = useState<LocalDate>(occurrence.date);
   const isDirty = amount.isChanged || date !== occurrence.date;
   const { leaveScreen } = useDiscardGuard(isDirty);
@@ -95,12 +97,14 @@ function OverrideForm({ detail }: { detail: OccurrenceDetail }): ReactElement {
 /** Sets the amount or the date of one unpaid occurrence. */
 export function OverrideEditor({
   occurrenceKey,
+  amountText,
 }: {
   occurrenceKey: OccurrenceKey | null;
+  amountText?: string;
 }): ReactElement {
   const query = useOccurrenceView(occurrenceKey);
   if (query.data && isUnpaid(query.data.occurrence)) {
-    return <OverrideForm detail={query.data} />;
+    return <OverrideForm detail={query.data} amountText={amountText} />;
   }
   return (
     <Screen title={TITLE}>

@@ -72,7 +72,11 @@ export function PaymentForm({
   }
 
   function openOverrideEditor(): void {
-    router.replace(getOverrideEditorRoute(getOccurrenceKey(occurrence)));
+    const route = getOverrideEditorRoute({
+      ...getOccurrenceKey(occurrence),
+      amountText: amount.inputProps.value,
+    });
+    leaveScreen(() => router.replace(route));
   }
 
   return (

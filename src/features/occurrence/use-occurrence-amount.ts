@@ -20,11 +20,14 @@ type OccurrenceAmount = {
   showError(): void;
 };
 
-/** The state of an `AmountInput` that starts at the amount of `occurrence`. */
-export function useOccurrenceAmount(occurrence: Occurrence): OccurrenceAmount {
+/** The state of an `AmountInput` that starts at `initialText`, or else at the amount of `occurrence`. */
+export function useOccurrenceAmount(
+  occurrence: Occurrence,
+  initialText?: string,
+): OccurrenceAmount {
   const { decimalSeparator } = useLocale();
   const { formatAmountInput, describeAmountError } = useFormatter();
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [typedText, setTypedText] = useState(initialText);
   const [isErrorShown, setIsErrorShown] = useState(false);
 
   const { currency } = occurrence.schedule;

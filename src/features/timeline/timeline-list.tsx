@@ -6,7 +6,6 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useContentInsets } from '../../components/content-insets';
 import { GroupCaption } from '../../components/list-group';
 import { useFormatter } from '../../components/use-formatter';
@@ -50,7 +49,6 @@ export function TimelineList({
   const formatter = useFormatter();
   const contentInsets = useContentInsets('tab');
   const { height } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const scrolledSelectionRef = useRef(selection);
 
@@ -66,9 +64,9 @@ export function TimelineList({
     scrolledSelectionRef.current = selection;
     void listRef.current?.scrollToIndex({
       index: findDateIndex(items, selection.date),
-      animated: !isMotionReduced,
+      animated: false,
     });
-  }, [selection, items, isMotionReduced]);
+  }, [selection, items]);
 
   // FlashList draws around the requested index even when the list is too short to scroll there, which would leave its first rows blank.
   const isShort = items.length * (sizes.entryRow / 2) < height;

@@ -1,9 +1,6 @@
 import { Redirect, router } from 'expo-router';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/button';
-import { closeScreen } from '../../components/close-screen';
-import { EmptyState } from '../../components/empty-state';
 import { QueryContent } from '../../components/query-content';
 import { Screen } from '../../components/screen';
 import type { TransactionView } from '../../db/transaction-view';
@@ -11,6 +8,7 @@ import { getEntryEditorRoute, getScheduleRoute } from '../../lib/routes';
 import { useTransactionView } from '../../queries/transaction-view';
 import { TransactionActions } from './transaction-actions';
 import { TransactionFields } from './transaction-fields';
+import { TransactionNotFound } from './transaction-not-found';
 
 function renderView(view: TransactionView): ReactElement {
   switch (view.status) {
@@ -25,14 +23,7 @@ function renderView(view: TransactionView): ReactElement {
       // The redirect waits until this screen has focus again, after the editor closes.
       return <Redirect href={getScheduleRoute(view.scheduleId)} />;
     case 'missing':
-      return (
-        <EmptyState
-          icon={ReceiptText}
-          title="Payment not found"
-          message="It has been deleted, or the link is out of date."
-          action={{ label: 'Go back', onPress: closeScreen }}
-        />
-      );
+      return <TransactionNotFound />;
   }
 }
 
