@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '../../src/components/screen';
-
-export default function InsightsRoute(): ReactElement {
-  return <TabScreen title="Insights">{null}</TabScreen>;
-}
+export { InsightsScreen as default } from '../../src/features/insights/insights-screen';

@@ -1,0 +1,1 @@
+export { AllBillsScreen as default } from '../src/features/all-bills/all-bills-screen';
