@@ -1,5 +1,5 @@
 import { addMonths, type LocalDate, MIN_DATE } from '../lib/local-date';
-import { type CategoryUsage, rankCategories } from '../lib/quick-entry';
+import { type CategoryCount, rankCategories } from '../lib/quick-entry';
 import type { Category } from '../lib/records';
 import {
   compareOccurrences,
@@ -24,7 +24,7 @@ export function readQuickEntryChoices(
 ): Promise<QuickEntryChoices> {
   return database.read(async (session) => {
     // Payments of schedules are not counted: they are never entered here.
-    const usages = await session.selectAll<CategoryUsage>(
+    const categoryCounts = await session.selectAll<CategoryCount>(
       `SELECT categoryId, count(*) AS count
        FROM (SELECT categoryId, scheduleId, date FROM visible_transactions WHERE date <= ? ORDER BY date DESC LIMIT ?)
        WHERE scheduleId IS NULL
@@ -35,7 +35,10 @@ export function readQuickEntryChoices(
     const range = { from: MIN_DATE, to: addMonths(today, 1) };
     const ledgers = await session.listLedgers();
     return {
-      categories: rankCategories(await selectCategoryIndex(session), usages),
+      categories: rankCategories(
+        await selectCategoryIndex(session),
+        categoryCounts,
+      ),
       dueOccurrences: ledgers
         .flatMap((ledger) => listUnpaidOccurrences(ledger, range, today, 1))
         .sort(compareOccurrences),

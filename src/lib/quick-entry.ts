@@ -12,7 +12,7 @@ export type KeypadKey = string;
 
 export const BACKSPACE_KEY: KeypadKey = 'backspace';
 
-export type CategoryUsage = { categoryId: string; count: number };
+export type CategoryCount = { categoryId: string; count: number };
 
 /** These lead the categories that have no history yet. */
 const EVERYDAY_CATEGORY_IDS = (['food', 'transport', 'shopping'] as const).map(
@@ -54,10 +54,10 @@ export function applyMaskedEdit(amountText: string, fieldText: string): string {
 /** The used categories and subcategories, the most used first, then the other top-level categories. */
 export function rankCategories(
   index: CategoryIndex,
-  usages: readonly CategoryUsage[],
+  categoryCounts: readonly CategoryCount[],
 ): Category[] {
   const countByCategory = new Map<Category, number>();
-  for (const { categoryId, count } of usages) {
+  for (const { categoryId, count } of categoryCounts) {
     const category = index.getCategory(categoryId);
     countByCategory.set(category, (countByCategory.get(category) ?? 0) + count);
   }
