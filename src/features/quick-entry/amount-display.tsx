@@ -49,7 +49,7 @@ export function AmountDisplay({
       <Text
         aria-hidden
         variant="hero"
-        color={isEmpty ? 'outline' : 'text'}
+        color={isEmpty ? 'textSecondary' : 'text'}
         align="center"
         allowFontScaling={false}
         numberOfLines={1}

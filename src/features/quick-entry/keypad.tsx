@@ -60,7 +60,7 @@ export function Keypad({
   }
 
   return (
-    <View style={{ gap }}>
+    <View style={[{ gap }, isTall && styles.tallKeypad]}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={[styles.row, { gap }]}>
           {digits.map((digit) => renderKey(digit))}
@@ -87,6 +87,7 @@ export function Keypad({
 }
 
 const styles = StyleSheet.create({
+  tallKeypad: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   row: { flexDirection: 'row' },
   key: {
     flex: 1,

@@ -53,7 +53,14 @@ export function QuickEntryScreen({
     form.amountOptions.currency,
   );
   const isMasked = isPrivate && !isRevealed;
-  const isIncome = category.kind === 'income';
+
+  function getCaption(): string {
+    if (!isMasked)
+      return category.kind === 'income' ? 'Received today' : 'Spent today';
+    return form.amountText === ''
+      ? 'Type an amount. It stays hidden.'
+      : 'Hold the eye to see the amount';
+  }
 
   return (
     <View style={styles.fill}>
@@ -81,9 +88,7 @@ export function QuickEntryScreen({
             <FieldError message={form.amountError} />
           ) : (
             <Text variant="caption" color="textSecondary" align="center">
-              {isPrivate
-                ? 'Hold the eye to see the amount'
-                : `${isIncome ? 'Received' : 'Spent'} today`}
+              {getCaption()}
             </Text>
           )}
         </View>

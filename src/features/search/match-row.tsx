@@ -55,7 +55,7 @@ export function MatchRow({
   onPress,
 }: MatchRowProps): ReactElement {
   const { decimalSeparator } = useLocale();
-  const { getCategory, getCategoryPath } = useCategoryIndex();
+  const { getCategory, getTopLevelCategory } = useCategoryIndex();
   const formattedAmount = useFormatAmount()(
     amount.amountMinor,
     amount.currency,
@@ -71,7 +71,7 @@ export function MatchRow({
     ? null
     : (highlightSnippet(note, normalizedText) ??
       highlightText(category.name, normalizedText) ??
-      highlightText(getCategoryPath(categoryId), normalizedText));
+      highlightText(getTopLevelCategory(categoryId).name, normalizedText));
 
   const hasCategoryName =
     showsCategory && !detailParts && category.name !== name;

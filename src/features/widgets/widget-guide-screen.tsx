@@ -47,7 +47,7 @@ const GUIDES: Guide[] = [
   },
   {
     title: 'Control Center',
-    summary: 'Opens Quick Entry from any app. Needs iOS 18 or later.',
+    summary: 'Quick Entry from any app, on iOS 18 or later.',
     Preview: ControlCenterPreview,
     steps: [
       'Open Control Center and tap “+” at the top left.',
@@ -68,7 +68,8 @@ const GUIDES: Guide[] = [
   },
   {
     title: 'Siri',
-    summary: 'Nothing to set up. “Add an expense in Dueline” works too.',
+    summary:
+      'There is nothing to set up. Say “Log a payment in Dueline” or “Add an expense in Dueline”.',
     Preview: SiriPreview,
     steps: [],
   },
