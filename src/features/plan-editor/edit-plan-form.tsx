@@ -14,10 +14,7 @@ import {
   type SavedPlan,
   toPlanInput,
 } from '../../lib/forms/plan-edit';
-import type {
-  PlanFormContext,
-  PlanTermsInput,
-} from '../../lib/forms/plan-input';
+import type { PlanTermsInput } from '../../lib/forms/plan-input';
 import type { Ledger } from '../../lib/schedules/ledger';
 import { getDefaultEffectiveDate } from '../../lib/schedules/revision';
 import { useWrite } from '../../queries/use-write';
@@ -53,16 +50,15 @@ function EffectiveDateField({ ledger }: { ledger: Ledger }): ReactElement {
 }
 
 export function EditPlanForm(props: SavedPlan): ReactElement {
-  // The form is compared with the plan as it opened, so a change from another device is not read as an edit.
+  // The form is compared with the plan and the date at which it opened, so neither a sync nor midnight reads as an edit.
   const [plan] = useState(props);
   const { ledger, payments } = plan;
   const { schedule } = ledger;
-  const context = usePlanFormContext();
+  const [context] = useState(usePlanFormContext());
   const [initialInput] = useState(() => toPlanInput(ledger, context));
   const createSchema = useCallback(
-    (input: PlanTermsInput, formContext: PlanFormContext) =>
-      createPlanEditSchema(plan, input, formContext),
-    [plan],
+    (input: PlanTermsInput) => createPlanEditSchema(plan, input, context),
+    [plan, context],
   );
   const { form, termsInput, terms, pendingMessage } = usePlanForm(
     initialInput,

@@ -91,6 +91,18 @@ it('keeps a change that arrived while the editor was open', async () => {
   expect(schedule).toMatchObject({ name: 'Speakers', note: 'Synced' });
 });
 
+it('moves no date when a due date passes while the editor is open', async () => {
+  const { app, scheduleId } = await openEditor();
+  const unpaidBefore = await readUnpaid(app.database, scheduleId);
+  await app.resumeAt('2027-01-21T08:00');
+
+  await enterText('Name', 'Speakers');
+  await press('Save plan');
+
+  expect(screen.getByText('Speakers updated')).toBeVisible();
+  expect(await readUnpaid(app.database, scheduleId)).toEqual(unpaidBefore);
+});
+
 it('edits only the details of a plan that is paid off', async () => {
   await openEditor(async (database) => {
     const id = await addPlan(database);
