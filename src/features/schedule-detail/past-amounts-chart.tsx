@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../components/amount';
 import { Card } from '../../components/card';
 import { SectionHeader } from '../../components/section-header';
-import { Stat, StatRow } from '../../components/stat';
 import { Text } from '../../components/text';
 import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
@@ -34,11 +33,12 @@ export function PastAmountsChart({
 
   const amounts = bars.map(({ amountMinor }) => amountMinor);
   const highestMinor = Math.max(...amounts);
-  const statistics = [
-    ['Lowest', Math.min(...amounts)],
-    ['Average', Math.round(sumNumbers(amounts) / amounts.length)],
-    ['Highest', highestMinor],
-  ] as const;
+  const lowestMinor = Math.min(...amounts);
+  const averageMinor = Math.round(sumNumbers(amounts) / amounts.length);
+  const range =
+    lowestMinor === highestMinor
+      ? 'The same each time'
+      : `On average, from ${formatAmount(lowestMinor, currency)} to ${formatAmount(highestMinor, currency)}`;
   const backgroundColor =
     kind === 'income' ? colors.chartIncome : colors.chartExpense;
   const spokenBars = bars.map(
@@ -50,13 +50,16 @@ export function PastAmountsChart({
     <View>
       <SectionHeader title="Past amounts" detail={`Last ${bars.length}`} />
       <Card>
-        <StatRow>
-          {statistics.map(([label, amountMinor]) => (
-            <Stat key={label} label={label}>
-              <Amount amountMinor={amountMinor} currency={currency} />
-            </Stat>
-          ))}
-        </StatRow>
+        <View accessible>
+          <Amount
+            variant="section"
+            amountMinor={averageMinor}
+            currency={currency}
+          />
+          <Text variant="caption" color="textSecondary">
+            {range}
+          </Text>
+        </View>
         <View
           accessible
           role="img"
@@ -96,9 +99,8 @@ const styles = StyleSheet.create({
     height: CHART_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  bar: { flex: 1, maxWidth: 56, minHeight: 3, borderRadius: 6 },
+  bar: { flex: 1, minHeight: 3, borderRadius: 6 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });

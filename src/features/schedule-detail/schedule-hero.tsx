@@ -8,7 +8,7 @@ import { HeroCard, HeroPill } from '../../components/hero-card';
 import { ProgressBar } from '../../components/progress-bar';
 import { Stat, StatRow } from '../../components/stat';
 import { useFormatter } from '../../components/use-formatter';
-import { addDays, addMonths } from '../../lib/local-date';
+import { addDays, addMonths, MIN_DATE } from '../../lib/local-date';
 import { describeTerm, isOneOff } from '../../lib/schedules/descriptions';
 import type { Ledger } from '../../lib/schedules/ledger';
 import { findPendingPause } from '../../lib/schedules/pauses';
@@ -101,15 +101,17 @@ function PaidHero({ ledger }: HeroProps): ReactElement {
 function OpenEndedHero({ ledger }: HeroProps): ReactElement {
   const today = useToday();
   const { formatDate } = useFormatter();
-  const next = findNextUnpaidOccurrence(ledger, today, today);
+  // The same occurrence that "Mark next paid" opens.
+  const next = findNextUnpaidOccurrence(ledger, MIN_DATE, today);
   if (!next) return <PaidHero ledger={ledger} />;
 
   const { schedule, payments } = ledger;
   const nextYear = { from: today, to: addDays(addMonths(today, 12), -1) };
   const verb = LABELS_BY_KIND[schedule.kind].unpaid.toLowerCase();
+  const day = next.date === today ? 'today' : formatDate(next.date, today);
   return (
     <HeroCard
-      label={`Next ${verb} ${next.date === today ? 'today' : formatDate(next.date, today)}`}
+      label={`${next.state === 'overdue' ? 'Was' : 'Next'} ${verb} ${day}`}
       amount={
         <HeroAmount
           ledger={ledger}

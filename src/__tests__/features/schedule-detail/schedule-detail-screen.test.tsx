@@ -48,6 +48,12 @@ it('shows the next 12 months of an open-ended bill, without what is overdue', as
   expect(screen.getByText('$14,400.00')).toBeVisible();
 });
 
+it('leads with the overdue date of an open-ended bill', async () => {
+  await openDetail(addBill);
+
+  expect(screen.getByText('Was due Jan 1')).toBeVisible();
+});
+
 it('opens the oldest unpaid occurrence from "Mark next paid"', async () => {
   const { scheduleId } = await openDetail(addLaptop);
 
