@@ -99,8 +99,9 @@ const styles = StyleSheet.create({
     height: CHART_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  bar: { flex: 1, minHeight: 3, borderRadius: 6 },
+  bar: { flex: 1, maxWidth: 28, minHeight: 3, borderRadius: 6 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });
