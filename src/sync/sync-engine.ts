@@ -111,7 +111,7 @@ export function createSyncEngine(
     statusStore.setState({ progress: { step: 'connecting' } });
     let result: SyncResult;
     try {
-      await refreshStatus();
+      if (statusStore.getState().lastSyncedAt === null) await refreshStatus();
       result = await step();
       await refreshStatus();
     } catch {

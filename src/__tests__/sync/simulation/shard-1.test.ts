@@ -1,0 +1,3 @@
+import { defineSimulationShard } from './define-shard';
+
+defineSimulationShard(1);
