@@ -25,9 +25,9 @@ export type SyncSummary = {
 };
 
 const OFF_SUMMARY: SyncSummary = {
-  title: 'Off',
+  title: 'Only on this device',
   message:
-    'Your bills and payments stay on this device. Turn on sync to have them on your other devices too.',
+    'Turn on sync to have your bills and payments on your other devices too.',
   icon: Cloud,
   color: accentColors.slate,
 };
