@@ -101,7 +101,7 @@ function GuideCard({ title, summary, Preview, steps }: Guide): ReactElement {
 
 export function WidgetGuideScreen(): ReactElement {
   return (
-    <Screen title="Widgets and shortcuts">
+    <Screen title="Widgets">
       {GUIDES.map((guide) => (
         <GuideCard key={guide.title} {...guide} />
       ))}
