@@ -3,24 +3,22 @@ import { ListGroup } from '../../components/list-group';
 import { useFormatter } from '../../components/use-formatter';
 import { type ScheduleWithPayments, updateSchedule } from '../../db/schedules';
 import {
-  alignCadenceWithDate,
   buildBillRevision,
   getBillEntry,
   getRevisionIssue,
   isEmptyRevision,
   toEntryValues,
 } from '../../lib/forms/bill-edit';
-import type { LocalDate } from '../../lib/local-date';
 import { reviseSchedule } from '../../lib/schedules/revision';
 import { useWrite } from '../../queries/use-write';
 import { useToday } from '../../stores/device-store';
 import {
   AmountFields,
   EntryCategoryField,
-  EntryDateField,
   NameField,
   NoteField,
 } from './detail-fields';
+import { DueDateField } from './due-date-field';
 import { EntryFormScreen } from './entry-form-screen';
 import { LaterAmountNotice } from './later-amount-notice';
 import { RevisionFields } from './revision-fields';
@@ -57,11 +55,6 @@ export function BillEditor({
     );
   });
 
-  function alignCadence(date: LocalDate): void {
-    const cadence = alignCadenceWithDate(form.getValues('cadence'), date);
-    form.setValue('cadence', cadence, { shouldDirty: true });
-  }
-
   const edit = { ledger, payments, original };
   const hasPayments = payments.length > 0;
   const isClosedOneOff =
@@ -93,7 +86,7 @@ export function BillEditor({
           <ListGroup>
             <NameField />
             <EntryCategoryField />
-            <EntryDateField label="Due date" onChange={alignCadence} />
+            <DueDateField wasOneOff={original.repeat === 'none'} />
           </ListGroup>
           <RevisionFields {...edit} />
           <ListGroup>

@@ -36,26 +36,33 @@ export function RepeatFields({
   const cadence = useEntryField('cadence');
   const date = useEntryField('date');
   const end = useEntryField('end');
+  const isAmountEstimated = useEntryField('isAmountEstimated');
 
   function selectRepeat(option: RepeatOption): void {
     Keyboard.dismiss();
     repeat.onChange(option);
     cadence.onChange(getCadenceForRepeat(option, cadence.value));
-    if (option === 'none') end.onChange(NO_END);
+    // A one-off hides these fields, so it must not keep their values.
+    if (option === 'none') {
+      end.onChange(NO_END);
+      isAmountEstimated.onChange(false);
+    }
   }
 
   return (
-    <View style={styles.section}>
-      <GroupCaption>Repeat</GroupCaption>
-      <SegmentedControl
-        label="Repeat"
-        options={REPEAT_OPTIONS.filter(
-          ({ value }) => offersNone || value !== 'none',
-        )}
-        value={repeat.value}
-        onChange={selectRepeat}
-      />
-      {repeat.value !== 'none' && children}
+    <>
+      <View style={styles.section}>
+        <GroupCaption>Repeat</GroupCaption>
+        <SegmentedControl
+          label="Repeat"
+          options={REPEAT_OPTIONS.filter(
+            ({ value }) => offersNone || value !== 'none',
+          )}
+          value={repeat.value}
+          onChange={selectRepeat}
+        />
+        {repeat.value !== 'none' && children}
+      </View>
       {repeat.value === 'custom' && (
         <ListGroup>
           <CadenceFields
@@ -67,7 +74,7 @@ export function RepeatFields({
           />
         </ListGroup>
       )}
-    </View>
+    </>
   );
 }
 

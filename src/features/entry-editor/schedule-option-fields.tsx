@@ -23,7 +23,10 @@ export function ScheduleOptionFields(): ReactElement {
       <ReminderFields
         value={reminder.value}
         onChange={reminder.onChange}
-        offersAdvanceNotice={canHaveAdvanceNotice(repeat.value, cadence.value)}
+        offersAdvanceNotice={
+          reminder.value.advanceNoticeDays !== null ||
+          canHaveAdvanceNotice(repeat.value, cadence.value)
+        }
       />
       <AutopayField
         kind={kind.value}
@@ -35,9 +38,7 @@ export function ScheduleOptionFields(): ReactElement {
           icon={Activity}
           label="Amount varies"
           subtitle={
-            isAmountEstimated.value
-              ? 'Plans with the average of the last three'
-              : undefined
+            isAmountEstimated.value ? 'Average of the last three' : undefined
           }
           isOn={isAmountEstimated.value}
           onChange={isAmountEstimated.onChange}

@@ -2,9 +2,8 @@ import type { LocalDate } from '../local-date';
 import type { Draft, Schedule } from '../records';
 import { buildBillDraft, type TransactionFields } from '../schedules/drafts';
 import { buildDraftLedger, type Ledger } from '../schedules/ledger';
-import { cadenceSchema, toCadenceInput } from './cadence-input';
+import { cadenceSchema } from './cadence-input';
 import {
-  canHaveAdvanceNotice,
   type End,
   endSchema,
   type Entry,
@@ -38,13 +37,12 @@ export function getScheduleEnd({
   return repeat === 'none' ? ONE_OFF_END : end;
 }
 
-/** Options that the form hides for this entry are not saved. */
 export function buildEntrySchedule(
   id: string,
   entry: Entry,
   today: LocalDate,
 ): Draft<Schedule> {
-  const { repeat, cadence, reminder } = entry;
+  const { cadence, reminder } = entry;
   return buildBillDraft({
     id,
     ...pickEntryDetails(entry),
@@ -53,11 +51,8 @@ export function buildEntrySchedule(
     ...reminder,
     amountMinor: entry.amountMinor,
     startDate: entry.date,
-    advanceNoticeDays: canHaveAdvanceNotice(repeat, toCadenceInput(cadence))
-      ? reminder.advanceNoticeDays
-      : null,
     autopayStartDate: entry.isAutopay ? today : null,
-    isAmountEstimated: repeat !== 'none' && entry.isAmountEstimated,
+    isAmountEstimated: entry.isAmountEstimated,
   });
 }
 

@@ -3,6 +3,7 @@ import {
   addMonths,
   ALL_DATES,
   countDaysBetween,
+  getDateInMonth,
   getDayOfMonth,
   getEarlierDate,
   getLaterDate,
@@ -107,6 +108,16 @@ function findFirstPatternDate(
   effectiveDate: LocalDate,
   today: LocalDate,
 ): LocalDate {
+  // Twice a month, the first payment takes the new first day and the second the new second day.
+  const oldDays = getTermAt(ledger.schedule, effectiveDate).monthDays;
+  if (oldDays?.length === 2 && cadence.monthDays?.length === 2) {
+    const slot = getDayOfMonth(effectiveDate) > Math.min(...oldDays) ? 1 : 0;
+    return getLaterDate(
+      getDateInMonth(getMonthNumber(effectiveDate), cadence.monthDays[slot]!),
+      getEarliestFirstDate(ledger, effectiveDate),
+    );
+  }
+
   let date = getLaterDate(
     getMonthRange(effectiveDate).from,
     getEarliestFirstDate(ledger, effectiveDate),
@@ -135,10 +146,14 @@ export function buildDateChange(
     const moved = isOccurrence
       ? transferMove(original, edited, effectiveDate)
       : edited;
-    // `firstDate` replaces a single day of the month unless the change names it.
-    const { monthDays } = moved.cadence;
+    // A weekday selects its own day, so the picked date only selects the month.
+    const { monthDays, monthWeekday } = moved.cadence;
+    const monthStart = getMonthRange(moved.date).from;
     return {
-      firstDate: moved.date,
+      firstDate: monthWeekday
+        ? getFirstDateFrom({ ...moved, date: monthStart })
+        : moved.date,
+      // `firstDate` replaces a single day of the month unless the change names it.
       cadence: monthDays?.length === 1 ? { ...cadence, monthDays } : cadence,
     };
   }
