@@ -9,13 +9,12 @@ import { findLaterAmountChange } from '../../lib/schedules/previews';
 import { getDefaultEffectiveDate } from '../../lib/schedules/revision';
 import { useToday } from '../../stores/device-store';
 import { useEntryField } from './use-entry-form';
-import type { BillEdit } from './use-revision-preview';
+import { type BillEdit, useRevisionPreview } from './use-revision-preview';
 
 /** Names a price change that is still ahead, which the amount above does not show, and lets the person remove it. */
-export function LaterAmountNotice({
-  ledger,
-  original,
-}: BillEdit): ReactElement | null {
+export function LaterAmountNotice(edit: BillEdit): ReactElement | null {
+  const { ledger, original } = edit;
+  const { terms } = useRevisionPreview(edit);
   const today = useToday();
   const { formatDate } = useFormatter();
   const formatAmount = useFormatAmount();
@@ -27,20 +26,29 @@ export function LaterAmountNotice({
   );
   if (!change) return null;
 
+  // A new amount applies to every later term, so it replaces the change too.
+  const isReplaced =
+    terms?.amountMinor !== undefined && terms.effectiveDate <= change.date;
   const amount = formatAmount(change.amountMinor, ledger.schedule.currency);
   return (
     <ListGroup>
       <ListRow
         icon={Tag}
-        label={`${amount} from ${formatDate(change.date, today)}`}
-        subtitle={isRemoved ? 'Removed when you save' : 'Planned price change'}
+        label={`Then ${amount}`}
+        subtitle={
+          isReplaced
+            ? 'Replaced when you save'
+            : `From ${formatDate(change.date, today)}`
+        }
         trailing={
-          <Button
-            variant="text"
-            label={isRemoved ? 'Keep' : 'Remove'}
-            accessibilityLabel={`${isRemoved ? 'Keep' : 'Remove'} price change`}
-            onPress={() => onChange(!isRemoved)}
-          />
+          (isRemoved || !isReplaced) && (
+            <Button
+              variant="text"
+              label={isRemoved ? 'Keep' : 'Remove'}
+              accessibilityLabel={`${isRemoved ? 'Keep' : 'Remove'} price change`}
+              onPress={() => onChange(!isRemoved)}
+            />
+          )
         }
       />
     </ListGroup>

@@ -11,7 +11,6 @@ import {
 import { ListRow } from '../../components/list-row';
 import { OptionRow } from '../../components/option-picker';
 import { PickerModal } from '../../components/picker-modal';
-import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import { listEffectiveOccurrences } from '../../lib/forms/term-edit';
 import type { LocalDate } from '../../lib/local-date';
@@ -43,7 +42,6 @@ function OccurrenceChoices({
   const today = useToday();
   const contentInsets = useContentInsets('modal');
   const { formatWeekdayDate } = useFormatter();
-  const formatAmount = useFormatAmount();
   const occurrences = useMemo(
     () => listEffectiveOccurrences(ledger, today, changesDates),
     [ledger, today, changesDates],
@@ -72,9 +70,6 @@ function OccurrenceChoices({
           <OptionRow
             label={formatWeekdayDate(item.date, today)}
             subtitle={item.state === 'overdue' ? 'Overdue' : undefined}
-            value={formatAmount(item.amountMinor, item.schedule.currency, {
-              isEstimate: item.isEstimated,
-            })}
             isSelected={item.occurrenceDate === value}
             onPress={() => onChange(item.occurrenceDate)}
           />

@@ -105,7 +105,14 @@ describe('changing the amount', () => {
     await openRisingRent();
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1000.00');
-    expect(screen.getByText('$1,100.00 from Jun 1')).toBeOnTheScreen();
+    expect(screen.getByText('Then $1,100.00')).toBeOnTheScreen();
+  });
+
+  it('says that a new amount replaces a later one', async () => {
+    await openRisingRent();
+    await enterText('Amount', '1050');
+
+    expect(screen.getByText('Replaced when you save')).toBeOnTheScreen();
   });
 
   it('removes a planned price change', async () => {
@@ -177,6 +184,19 @@ describe('changing the dates', () => {
     expect(await readUnpaid(database, ID, 2)).toEqual([
       ['2027-01-15', 120_000],
       ['2027-02-15', 120_000],
+    ]);
+  });
+
+  it('moves a bill on a weekday through its pattern, not a date', async () => {
+    const monthWeekday = { ordinal: 3, weekday: 5 };
+    const database = await openBill({ monthWeekday });
+    expect(screen.queryByText('Due date')).toBeNull();
+
+    await selectOption('Week', 'Second');
+    await press('Save');
+    expect(await readUnpaid(database, ID, 2)).toEqual([
+      ['2027-01-08', 120_000],
+      ['2027-02-12', 120_000],
     ]);
   });
 
