@@ -7,12 +7,15 @@ import {
   useBottomPadding,
 } from '../../components/content-insets';
 import { Text } from '../../components/text';
+import { useTheme } from '../../components/use-theme';
 import { spacing } from '../../theme';
 import { useAppLock } from './app-lock-store';
 import { PrivacyOverlay } from './privacy-overlay';
 
 export function LockScreen(): ReactElement {
   const { hasFailed, requestUnlock } = useAppLock();
+  // The cover is dark in both schemes, so the button takes whichever variant is light.
+  const { scheme } = useTheme();
   const bottom = useBottomPadding() + spacing.lg;
   return (
     <PrivacyOverlay>
@@ -23,7 +26,7 @@ export function LockScreen(): ReactElement {
             : 'Your bills are locked.'}
         </Text>
         <Button
-          variant="secondary"
+          variant={scheme === 'dark' ? 'primary' : 'secondary'}
           icon={LockKeyhole}
           label="Unlock"
           onPress={requestUnlock}

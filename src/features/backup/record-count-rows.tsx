@@ -17,7 +17,7 @@ const ROWS = [
   },
   {
     recordType: 'category',
-    label: 'Categories and subcategories',
+    label: 'All categories',
     icon: Shapes,
   },
 ] as const;

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import {
   backUpAndRestore,
   listAutomaticBackups,
@@ -12,7 +13,7 @@ import type { FileDirectory, PickedFile } from '../../services/files';
 import { useDatabase } from '../../stores/database-context';
 import { useServices } from '../../stores/services-context';
 import { useSyncEngine } from '../../stores/sync-store';
-import { useShowToast } from '../../stores/toast-store';
+import { useDismissToast, useToast } from '../../stores/toast-store';
 import { describeSyncProblem } from '../sync/describe-sync-problem';
 import { roundProgress } from './use-file-share';
 
@@ -47,7 +48,8 @@ export function useRestore(automaticBackupName: string | null): Restore {
   const syncEngine = useSyncEngine();
   const queryClient = useQueryClient();
   const { clock, dialogs, files, haptics } = useServices();
-  const showToast = useShowToast();
+  const toast = useToast();
+  const dismissToast = useDismissToast();
   const isBusyRef = useRef(false);
   const [state, setState] = useState<RestoreState>(
     automaticBackupName
@@ -119,6 +121,8 @@ export function useRestore(automaticBackupName: string | null): Restore {
   async function applyBackup(backup: Backup): Promise<void> {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
+    // Its Undo would refer to records that the restore replaces.
+    if (toast) dismissToast(toast.id);
     const step = syncEngine.isEnabled() ? 'pulling' : 'restoring';
     setState({ step, progress: 0 });
     const message = await restoreAfterPull(backup);
@@ -133,8 +137,7 @@ export function useRestore(automaticBackupName: string | null): Restore {
       await dialogs.showAlert({ title: 'Couldn’t restore', message });
     } else {
       setState({ step: 'restored' });
-      // This also replaces a toast whose Undo refers to the replaced records.
-      showToast({ message: 'Backup restored', tone: 'success' });
+      AccessibilityInfo.announceForAccessibility('Backup restored');
     }
   }
 
