@@ -56,7 +56,7 @@ export function EmptyPlansCard(): ReactElement {
         variant="plain"
         leading={<Badge icon={Layers} color={accentColors.slate} />}
         title="No plans in progress"
-        subtitle="Follow a purchase or a loan to its last payment."
+        subtitle="Follow a purchase or loan to the end."
       />
     </Card>
   );

@@ -33,7 +33,7 @@ export function TimelineScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const isCompact = useIsLargeText() || height < MIN_CALENDAR_WINDOW_HEIGHT;
   const [isExpanded, setIsExpanded] = useState(!isCompact);
-  const hasCalendar = unit === 'month' && isExpanded;
+  const hasCalendar = unit === 'month' && isExpanded && !query.isError;
 
   function selectDate(date: LocalDate): void {
     period.selectDate(date);
