@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 import type { CurrencyCode } from '../lib/currencies';
 import { type ColorToken, typography } from '../theme';
@@ -24,6 +24,12 @@ type AmountStyleProps = {
   align?: TextProps['align'];
   style?: StyleProp<TextStyle>;
 };
+
+type AmountProps = AmountValue &
+  AmountStyleProps & {
+    /** Splits the formatted or masked text into `Span`s. The `hero` variant ignores it. */
+    renderText?: (text: string) => ReactNode;
+  };
 
 type HeroAmountProps = TextProps & { text: string; decimals: string };
 
@@ -75,7 +81,8 @@ export function Amount({
   color = kind === 'income' ? 'income' : 'text',
   align,
   style,
-}: AmountValue & AmountStyleProps): ReactElement {
+  renderText,
+}: AmountProps): ReactElement {
   const formatAmount = useFormatAmount();
   const { splitMoney } = useFormatter();
   const isMasked = useIsAmountMasked();
@@ -100,7 +107,7 @@ export function Amount({
   }
   return (
     <Text variant={variant} {...textProps}>
-      {text}
+      {renderText?.(text) ?? text}
     </Text>
   );
 }

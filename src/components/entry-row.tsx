@@ -35,6 +35,8 @@ type EntryRowProps = {
   /** A view instead of the category's badge. */
   leading?: ReactNode;
   amount?: AmountValue;
+  /** `Amount`'s `renderText`. */
+  renderAmountText?: (text: string) => ReactNode;
   /** A caption before the amount, such as "In 3 days". */
   amountCaption?: string;
   /** A view at the right. It can be a control only when the row has no `onPress`. */
@@ -86,6 +88,7 @@ export function EntryRow({
   category,
   leading,
   amount,
+  renderAmountText,
   amountCaption,
   trailing,
   hasChevron = false,
@@ -148,6 +151,7 @@ export function EntryRow({
         {amount && (
           <Amount
             {...amount}
+            renderText={renderAmountText}
             color={isSkipped ? 'textSecondary' : undefined}
             style={[styles.amount, isSkipped && styles.struckThrough]}
           />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { AmountValue } from '../../components/amount';
 import { EntryRow, type EntryRowVariant } from '../../components/entry-row';
-import { Span, Text } from '../../components/text';
+import { Span } from '../../components/text';
 import { useFormatAmount } from '../../components/use-format-amount';
 import { useTheme } from '../../components/use-theme';
 import type { Transaction } from '../../lib/records';
@@ -93,17 +93,8 @@ export function MatchRow({
           subtitle
         )
       }
-      amount={amountParts ? undefined : amount}
-      trailing={
-        amountParts && (
-          <Text
-            variant="rowTitle"
-            color={amount.kind === 'income' ? 'income' : 'text'}
-          >
-            <Highlight {...amountParts} />
-          </Text>
-        )
-      }
+      amount={amount}
+      renderAmountText={() => amountParts && <Highlight {...amountParts} />}
       accessibilityLabel={[name, subtitle, detail, formattedAmount]
         .filter(Boolean)
         .join(', ')}
