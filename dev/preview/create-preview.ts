@@ -100,9 +100,7 @@ export function createPreview(options: PreviewOptions): {
     appearance: browserAppearance,
     biometrics: createPromptingBiometrics(options.biometrics, dialogs),
     widgetBridge: createFakeWidgetBridge(),
-    syncStore: Object.assign(createPreviewSyncStore(options.sync), {
-      condition: options.cloud,
-    }),
+    syncStore: createPreviewSyncStore(options.sync),
     entitlements: createPreviewEntitlements(options),
   };
 

@@ -3,11 +3,11 @@ import { toLocalDate } from '../../src/lib/local-date';
 import { openExpoSqlConnection } from '../../src/services/expo-sql-connection';
 import type { Services } from '../../src/services/services';
 import type { SqlConnection } from '../../src/services/sql-connection';
+import { DATA_SETS, seedDataSet } from '../data-sets';
 import { seedSampleData } from '../sample-data';
 import { DISK_FULL_ERROR, IO_ERROR, type SqlFaults } from '../sql-faults';
 import type { PreviewOptions } from './preview-options';
 
-const SEEDED_KEY = 'sample/isSeeded';
 const SLOW_MILLISECONDS = 1000;
 const HANG_MILLISECONDS = 24 * 60 * 60 * 1000;
 
@@ -38,7 +38,7 @@ async function openNewerConnection(): Promise<SqlConnection> {
   return connection;
 }
 
-/** Opens the data set's own file, and seeds the sample data the first time. */
+/** Opens the data set's own file, and seeds it the first time. */
 export async function openPreviewConnection(
   options: PreviewOptions,
   { clock, createId }: Pick<Services, 'clock' | 'createId'>,
@@ -47,11 +47,14 @@ export async function openPreviewConnection(
   if (options.database === 'newer') return openNewerConnection();
 
   const connection = await openExpoSqlConnection(`${options.data}.db`);
-  if (options.data === 'sample' && !localStorage.getItem(SEEDED_KEY)) {
+  const seededKey = `${options.data}/isSeeded`;
+  if (options.data !== 'empty' && !localStorage.getItem(seededKey)) {
     const result = await openDatabase({ connection, clock, createId });
     if (result.ok) {
-      await seedSampleData(result.database, toLocalDate(clock.getNow()));
-      localStorage.setItem(SEEDED_KEY, 'true');
+      await (options.data === 'sample'
+        ? seedSampleData(result.database, toLocalDate(clock.getNow()))
+        : seedDataSet(result.database, DATA_SETS.medium, 1));
+      localStorage.setItem(seededKey, 'true');
     }
   }
   return connection;

@@ -32,18 +32,6 @@ const optionsSchema = z.object({
       'absent',
     ])
     .default('succeed'),
-  cloud: z
-    .enum([
-      'online',
-      'offline',
-      'signedOut',
-      'accountUnavailable',
-      'rateLimited',
-      'quotaFull',
-      'partialFailure',
-      'responseLost',
-    ])
-    .default('online'),
   sync: z.enum(SYNC_SCENARIOS).default('online'),
   database: z.enum(['ok', 'unreadable', 'newer']).default('ok'),
   reads: z.enum(['ok', 'slow', 'hang', 'fail']).default('ok'),

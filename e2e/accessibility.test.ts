@@ -1,0 +1,54 @@
+import axe from 'axe-core';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import type { Page } from 'playwright-core';
+import { listScenes } from './scenes';
+import { createDriver } from './support/driver';
+import { runInPreview } from './support/open-preview';
+
+const AXE_OPTIONS: axe.RunOptions = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  resultTypes: ['violations'],
+  rules: {
+    // These judge the web page around the preview and keyboard scrolling, which the iPhone app does not have.
+    'document-title': { enabled: false },
+    'meta-viewport': { enabled: false },
+    'scrollable-region-focusable': { enabled: false },
+  },
+};
+
+async function listViolations(page: Page): Promise<string[]> {
+  if (!(await page.evaluate("'axe' in window")))
+    await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    `axe.run(${JSON.stringify(AXE_OPTIONS)})`,
+  );
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(
+      ({ html, failureSummary }) =>
+        `${id}: ${html.slice(0, 200)}\n${failureSummary}`,
+    ),
+  );
+}
+
+for (const scene of listScenes(process.env.SCENES?.split(',') ?? [])) {
+  test(`${scene.name} has no accessibility violation`, () =>
+    runInPreview(scene.options ?? {}, async (page) => {
+      const driver = createDriver(page);
+      const violations: string[] = [];
+      await scene.run({
+        ...driver,
+        async capture(stateName) {
+          for (const colorScheme of ['dark', 'light'] as const) {
+            await page.emulateMedia({ colorScheme });
+            await driver.waitUntilIdle();
+            const found = await listViolations(page);
+            violations.push(
+              ...found.map((text) => `${stateName}, ${colorScheme}: ${text}`),
+            );
+          }
+        },
+      });
+      assert.deepEqual(violations, []);
+    }));
+}
