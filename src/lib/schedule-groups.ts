@@ -1,6 +1,7 @@
 import { groupByKey } from './arrays';
 import type { CurrencyCode } from './currencies';
 import {
+  addDays,
   addMonths,
   compareDates,
   type LocalDate,
@@ -49,12 +50,14 @@ function compareSummaries(
 
 /**
  * What the rule makes due in the 12 months from `today`. Payments, overrides and weekend shifts are
- * ignored, so a monthly bill counts 12 times on every day of the year, also when paid early.
+ * ignored, so a bill on a fixed day of the month always counts 12 times, also when paid early.
  */
 function getYearlyAmount(ledger: Ledger, today: LocalDate): Money {
   const { series, schedule } = ledger;
-  const start = countSeriesDatesBefore(series, today);
-  const end = countSeriesDatesBefore(series, addMonths(today, MONTHS_PER_YEAR));
+  // 29 February has no anniversary, so its year starts a day later.
+  const from = today.endsWith('-02-29') ? addDays(today, 1) : today;
+  const start = countSeriesDatesBefore(series, from);
+  const end = countSeriesDatesBefore(series, addMonths(from, MONTHS_PER_YEAR));
   return {
     currency: schedule.currency,
     amountMinor: sumScheduledAmounts(ledger, [[start, end]]),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useContentInsets } from '../../components/content-insets';
@@ -53,6 +53,7 @@ function useDescribeBar(currency: CurrencyCode): (bar: TrendBar) => string {
 
 type BarButtonsProps = Pick<BarChartProps, 'bars' | 'currency'> & {
   columnWidth: number;
+  onPressIn: () => void;
   onPress: (index: number) => void;
 };
 
@@ -61,6 +62,7 @@ function BarButtons({
   bars,
   currency,
   columnWidth,
+  onPressIn,
   onPress,
 }: BarButtonsProps): ReactElement[] {
   const describeBar = useDescribeBar(currency);
@@ -73,6 +75,7 @@ function BarButtons({
         key={index}
         aria-label={describeBar(bars[index]!)}
         accessibilityHint="Opens the breakdown"
+        onPressIn={onPressIn}
         onPress={() => onPress(index)}
         style={[styles.column, { left, width }]}
       />
@@ -91,12 +94,15 @@ export function BarChart({
 }: BarChartProps): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  // A drag starts on a bar's button, and its release must not open that bar.
+  const [hasDragged, setHasDragged] = useState(false);
   // The width follows from the window, so the first frame needs no measurement.
   const margin = useContentInsets('tab').paddingHorizontal + spacing.card;
   const plotWidth = useWindowDimensions().width - 2 * margin - axisWidth;
   const columnWidth = plotWidth / bars.length;
 
   function scrubTo({ x }: { x: number }): void {
+    setHasDragged(true);
     const index = getColumnIndex(x, bars.length, columnWidth);
     if (index === selectedIndex) return;
     haptics.playFeedback('selection');
@@ -104,6 +110,7 @@ export function BarChart({
   }
 
   function openBar(index: number): void {
+    if (hasDragged) return;
     onSelect(index);
     onOpen(bars[index]!);
   }
@@ -143,6 +150,7 @@ export function BarChart({
             bars={bars}
             currency={currency}
             columnWidth={columnWidth}
+            onPressIn={() => setHasDragged(false)}
             onPress={openBar}
           />
         </View>

@@ -130,7 +130,7 @@ export function BreakdownList({
       ListEmptyComponent={
         <EmptyState
           title={`No ${kindLabel.toLowerCase()}`}
-          message={`There is none ${describePeriod(filter)}. Go back to choose another period.`}
+          message={`Nothing is recorded or planned ${describePeriod(filter)}. Go back to choose another period.`}
         />
       }
       renderItem={({ item, index }) => (

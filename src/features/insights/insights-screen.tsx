@@ -19,12 +19,19 @@ import { useDescribeRange } from './figure-labels';
 import { ForecastSection } from './forecast-section';
 import { TrendCard } from './trend-card';
 
-function InsightsContent({ trend }: { trend: Trend }): ReactElement {
+type InsightsContentProps = {
+  trend: Trend;
+  chosenCurrency: CurrencyCode | null;
+  onChooseCurrency: (currency: CurrencyCode) => void;
+};
+
+function InsightsContent({
+  trend,
+  chosenCurrency,
+  onChooseCurrency,
+}: InsightsContentProps): ReactElement {
   const formatter = useFormatter();
   const preferredCurrency = useSettings((settings) => settings.currency);
-  const [chosenCurrency, setChosenCurrency] = useState<CurrencyCode | null>(
-    null,
-  );
   const { currency, options } = getCurrencyChoice(
     trend,
     chosenCurrency,
@@ -43,7 +50,7 @@ function InsightsContent({ trend }: { trend: Trend }): ReactElement {
               label={option}
               accessibilityLabel={`${option}, ${getCurrencyName(option)}`}
               isSelected={option === currency}
-              onPress={() => setChosenCurrency(option)}
+              onPress={() => onChooseCurrency(option)}
             />
           ))}
         </ChipRow>
@@ -74,6 +81,9 @@ export function InsightsScreen(): ReactElement {
   const period = usePeriod('year');
   const { unit, range } = period;
   const query = useTrend(range);
+  const [chosenCurrency, setChosenCurrency] = useState<CurrencyCode | null>(
+    null,
+  );
 
   return (
     <TabScreen
@@ -100,7 +110,13 @@ export function InsightsScreen(): ReactElement {
       }
     >
       <QueryContent query={query} hasHero>
-        {(trend) => <InsightsContent trend={trend} />}
+        {(trend) => (
+          <InsightsContent
+            trend={trend}
+            chosenCurrency={chosenCurrency}
+            onChooseCurrency={setChosenCurrency}
+          />
+        )}
       </QueryContent>
     </TabScreen>
   );

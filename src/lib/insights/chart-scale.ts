@@ -8,13 +8,13 @@ export type ChartScale = {
 };
 
 const MAX_STEP_COUNT = 4;
-const STEP_MULTIPLIERS = [1, 2, 5, 10];
+const STEP_MULTIPLIERS = [1, 2, 3, 5, 10];
 /** An amount this many times the next largest would flatten every other bar. */
 const MIN_OUTLIER_RATIO = 6;
 const MIN_AMOUNT_COUNT_FOR_OUTLIER = 4;
 const OUTLIER_HEADROOM_RATIO = 1.4;
 
-/** The smallest of 1, 2, 5, 10, 20 … that reaches `maxMinor` in at most `MAX_STEP_COUNT` steps. */
+/** The smallest of 1, 2, 3, 5, 10, 20 … that reaches `maxMinor` in at most `MAX_STEP_COUNT` steps. */
 function getTickStep(maxMinor: number): number {
   const minStep = Math.max(1, maxMinor / MAX_STEP_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
