@@ -8,7 +8,7 @@ const SESSION_KEY = 'previewOptions';
 /** One URL query parameter per field. docs/development.md describes them. */
 const optionsSchema = z.object({
   data: z
-    .enum(['empty', 'sample'])
+    .enum(['empty', 'sample', 'large'])
     .default(process.env.EXPO_PUBLIC_DATA === 'sample' ? 'sample' : 'empty'),
   today: z.string().refine(isLocalDate).optional(),
   time: z.iso.time().default('08:00'),
