@@ -24,6 +24,7 @@ import { createPreviewSyncStore } from './preview-cloud';
 import { getSqlFaults, openPreviewConnection } from './preview-database';
 import type { PreviewOptions } from './preview-options';
 import { createPreviewPresentation } from './preview-presentation';
+import { createPreviewSettingsStorage } from './preview-settings';
 import {
   createPromptingBiometrics,
   createPromptingNotifications,
@@ -87,7 +88,7 @@ export function createPreview(options: PreviewOptions): {
     createId: randomUUID,
     locale: createFakeLocale(options.region),
     appState: systemAppState,
-    settingsStorage: createBrowserStorage(options.data),
+    settingsStorage: createPreviewSettingsStorage(options),
     secureStorage: createBrowserStorage(`${options.data}/secure`),
     dialogs,
     notifications: createPromptingNotifications(

@@ -1,3 +1,4 @@
+import type { Database } from '../../src/db/database';
 import { openDatabase } from '../../src/db/open-database';
 import { toLocalDate } from '../../src/lib/local-date';
 import { openExpoSqlConnection } from '../../src/services/expo-sql-connection';
@@ -5,6 +6,7 @@ import type { Services } from '../../src/services/services';
 import type { SqlConnection } from '../../src/services/sql-connection';
 import { DATA_SETS, seedDataSet } from '../data-sets';
 import { seedSampleData } from '../sample-data';
+import { seedStressData } from '../sample-data/stress';
 import { DISK_FULL_ERROR, IO_ERROR, type SqlFaults } from '../sql-faults';
 import type { PreviewOptions } from './preview-options';
 
@@ -23,6 +25,12 @@ const WRITE_FAULTS: Record<PreviewOptions['writes'], Partial<SqlFaults>> = {
   slow: { writeDelayMilliseconds: SLOW_MILLISECONDS },
   fail: { writeError: IO_ERROR },
   full: { writeError: DISK_FULL_ERROR },
+};
+
+const SEEDERS = {
+  sample: seedSampleData,
+  stress: seedStressData,
+  large: (database: Database) => seedDataSet(database, DATA_SETS.medium, 1),
 };
 
 export function getSqlFaults({
@@ -51,9 +59,7 @@ export async function openPreviewConnection(
   if (options.data !== 'empty' && !localStorage.getItem(seededKey)) {
     const result = await openDatabase({ connection, clock, createId });
     if (result.ok) {
-      await (options.data === 'sample'
-        ? seedSampleData(result.database, toLocalDate(clock.getNow()))
-        : seedDataSet(result.database, DATA_SETS.medium, 1));
+      await SEEDERS[options.data](result.database, toLocalDate(clock.getNow()));
       localStorage.setItem(seededKey, 'true');
     }
   }

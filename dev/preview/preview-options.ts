@@ -8,8 +8,9 @@ const SESSION_KEY = 'previewOptions';
 /** One URL query parameter per field. docs/development.md describes them. */
 const optionsSchema = z.object({
   data: z
-    .enum(['empty', 'sample', 'large'])
+    .enum(['empty', 'sample', 'stress', 'large'])
     .default(process.env.EXPO_PUBLIC_DATA === 'sample' ? 'sample' : 'empty'),
+  settings: z.enum(['stored', 'masked', 'private', 'locked']).default('stored'),
   today: z.string().refine(isLocalDate).optional(),
   time: z.iso.time().default('08:00'),
   region: z.enum(FAKE_REGIONS).default('US'),

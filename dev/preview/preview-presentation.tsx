@@ -18,6 +18,9 @@ function PreviewOverlay({ children }: WindowOverlayProps): ReactElement {
   );
 }
 
+// On iOS a multiline input is as high as its text. A textarea defaults to two rows.
+const TEXT_INPUT_CSS = 'textarea { field-sizing: content; }';
+
 const overlayContainer = { Container: PreviewOverlay };
 
 type PreviewPresentationOptions = {
@@ -45,6 +48,7 @@ export function createPreviewPresentation({
         <OverlayContainerContext value={overlayContainer}>
           {children}
         </OverlayContainerContext>
+        <style>{TEXT_INPUT_CSS}</style>
         <NotificationBanner notifications={notifications} />
         <DialogHost queue={dialogQueue} />
       </SafeAreaInsetsContext>
