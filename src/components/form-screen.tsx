@@ -8,6 +8,7 @@ import { spacing } from '../theme';
 import { contentColumnStyle, useBottomPadding } from './content-insets';
 import { ScreenHeader, type ScreenHeaderProps } from './screen';
 import { useTheme } from './use-theme';
+import { useToastClearance } from './use-toast-clearance';
 
 type StickyFooterProps = Pick<ViewProps, 'children' | 'onLayout'>;
 
@@ -18,10 +19,14 @@ export function StickyFooter({
 }: StickyFooterProps): ReactElement {
   const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
+  const handleLayout = useToastClearance();
   return (
     <KeyboardStickyView
       offset={{ opened: paddingBottom - spacing.sm }}
-      onLayout={onLayout}
+      onLayout={(event) => {
+        handleLayout(event);
+        onLayout?.(event);
+      }}
       style={{ backgroundColor: colors.background, paddingBottom }}
     >
       <View style={[contentColumnStyle, styles.footer]}>{children}</View>

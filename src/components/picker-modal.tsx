@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
 import { useContentInsets } from './content-insets';
 import { IconButton } from './icon-button';
@@ -38,7 +39,10 @@ export function PickerModal({
       presentationStyle="pageSheet"
       onRequestClose={onClose}
     >
-      <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <SafeAreaView
+        edges={['top']}
+        style={[styles.fill, { backgroundColor: colors.background }]}
+      >
         <View style={styles.header}>
           <IconButton icon={X} label="Close" onPress={onClose} />
           <Text
@@ -63,7 +67,7 @@ export function PickerModal({
         ) : (
           children
         )}
-      </View>
+      </SafeAreaView>
     </Modal>
   );
 }

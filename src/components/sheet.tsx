@@ -13,6 +13,7 @@ import { contentColumnStyle } from './content-insets';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useTheme } from './use-theme';
+import { useToastClearance } from './use-toast-clearance';
 
 type SheetProps = {
   /** A title, or a view such as a `plain` `EntryRow`. The close button follows it. */
@@ -25,6 +26,7 @@ export function Sheet({ header, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastClearance(insets.bottom);
   // A fitToContents sheet measures its content, so nothing here may use `flex: 1`. iOS adds the bottom inset.
   const maxHeight = height - insets.top - insets.bottom - spacing.md;
 
@@ -33,6 +35,7 @@ export function Sheet({ header, children }: SheetProps): ReactElement {
       automaticallyAdjustKeyboardInsets
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={handleLayout}
       style={[styles.scroll, { maxHeight, backgroundColor: colors.background }]}
       contentContainerStyle={[contentColumnStyle, styles.content]}
     >

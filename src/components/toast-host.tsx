@@ -1,10 +1,20 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { type Toast, useDismissToast, useToast } from '../stores/toast-store';
+import {
+  type Toast,
+  useDismissToast,
+  useToast,
+  useToastClearanceHeight,
+} from '../stores/toast-store';
 import { durations, radii, shadows, sizes, spacing } from '../theme';
 import { contentColumnStyle, useTabBarOffset } from './content-insets';
 import { Icon } from './icon';
@@ -16,6 +26,7 @@ import { WindowOverlay } from './window-overlay';
 const TIMEOUT_MILLISECONDS = 4000;
 // An action needs time to reach, and an error time to read.
 const EXTENDED_TIMEOUT_MILLISECONDS = 8000;
+const MAX_BOTTOM_RATIO = 0.75;
 
 function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { colors } = useTheme();
@@ -62,21 +73,23 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** Shows the current toast above the tab bar. Render it once, after the root navigator. */
+/** Shows the current toast above the tab bar, footer or sheet. Render it once, after the root navigator. */
 export function ToastHost(): ReactElement | null {
   const toast = useToast();
   const tabBarOffset = useTabBarOffset();
+  const clearance = useToastClearanceHeight() ?? tabBarOffset + sizes.tabBar;
+  const { height } = useWindowDimensions();
   if (!toast) return null;
+
+  // A sheet can be as high as the window.
+  const bottom = Math.min(clearance + spacing.md, height * MAX_BOTTOM_RATIO);
 
   // The overlay is mounted per toast, so it is added above any native modal that is already presented.
   return (
     <WindowOverlay key={toast.id}>
       <KeyboardStickyView
         offset={{ opened: tabBarOffset }}
-        style={[
-          styles.container,
-          { bottom: tabBarOffset + sizes.tabBar + spacing.md },
-        ]}
+        style={[styles.container, { bottom }]}
       >
         <View style={[contentColumnStyle, styles.column]}>
           <ToastCard toast={toast} />

@@ -12,6 +12,10 @@ export type Toast = ToastRequest & { id: number };
 
 type ToastState = {
   toast: Toast | null;
+  /** The height of the controls at the bottom of the focused screen, or null when it has only the tab bar or none. */
+  clearance: { height: number } | null;
+  /** Returns a function that removes this clearance, unless a later one has replaced it. */
+  setClearance(height: number): () => void;
   /** Replaces the current toast. */
   showToast(request: ToastRequest): void;
   /** Does nothing when a later toast has replaced the one with this `id`. */
@@ -24,6 +28,14 @@ export function createToastStore(): ToastStore {
   let lastId = 0;
   return createStore<ToastState>((set, get) => ({
     toast: null,
+    clearance: null,
+    setClearance(height) {
+      const clearance = { height };
+      set({ clearance });
+      return () => {
+        if (get().clearance === clearance) set({ clearance: null });
+      };
+    },
     showToast(request) {
       lastId += 1;
       set({ toast: { ...request, id: lastId } });
@@ -43,6 +55,14 @@ function useToastState<Value>(selector: (state: ToastState) => Value): Value {
 
 export function useToast(): Toast | null {
   return useToastState((state) => state.toast);
+}
+
+export function useToastClearanceHeight(): number | undefined {
+  return useToastState((state) => state.clearance?.height);
+}
+
+export function useSetToastClearance(): ToastState['setClearance'] {
+  return useToastState((state) => state.setClearance);
 }
 
 export function useShowToast(): ToastState['showToast'] {
