@@ -1,11 +1,18 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { WindowOverlay } from '../../components/window-overlay';
 import { useAppStatus } from '../../stores/device-store';
-import { useServices } from '../../stores/services-context';
+import { ServicesContext, useServices } from '../../stores/services-context';
 import { useSettings, useSettingsStore } from '../../stores/settings-store';
 import { AppLockStoreContext, createAppLockStore } from './app-lock-store';
+import { createLockAwareDialogs } from './lock-aware-dialogs';
 import { LockScreen } from './lock-screen';
 import { PrivacyOverlay } from './privacy-overlay';
 
@@ -29,6 +36,13 @@ export function AppLockGate({
       () => settingsStore.getState().settings.isAppLockEnabled,
     ),
   );
+  const lockAwareServices = useMemo(
+    () => ({
+      ...services,
+      dialogs: createLockAwareDialogs(services.dialogs, store),
+    }),
+    [services, store],
+  );
   const { isLocked, hasBeenUnlocked, watchAppStatus } = useStore(store);
   const isPrivate = useSettings(
     (settings) => settings.isAppLockEnabled || settings.quickEntryPrivate,
@@ -51,7 +65,9 @@ export function AppLockGate({
   return (
     <AppLockStoreContext value={store}>
       <View collapsable={false} aria-hidden={isLocked} style={styles.fill}>
-        {hasBeenUnlocked && children}
+        <ServicesContext value={lockAwareServices}>
+          {hasBeenUnlocked && children}
+        </ServicesContext>
       </View>
       {!isCovered && toastHost}
       {isCovered && (

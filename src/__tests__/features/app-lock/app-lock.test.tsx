@@ -95,6 +95,15 @@ describe('on return from the background', () => {
     ).toHaveLength(2);
   });
 
+  it('treats a dialog that is confirmed while it is locked as cancelled', async () => {
+    const app = await renderLockedApp({}, '/settings/delete-data');
+    const erase = jest.spyOn(app.database, 'erase');
+    await press('Delete all data');
+    await returnFromBackground(app, CANCELLED);
+    await app.answerDialog('Delete');
+    expect(erase).not.toHaveBeenCalled();
+  });
+
   it('ignores a success that arrives after another trip to the background', async () => {
     let resolvePrompt;
     const app = await renderLockedApp({
