@@ -26,7 +26,7 @@ import { useSettings } from '../stores/settings-store';
 
 export type PreviewOptions = ImportOptions & {
   mapping: ColumnMapping;
-  /** Replaces the detected encoding. */
+  /** The code page that the person confirmed or chose. */
   encoding?: string;
 };
 

@@ -19,7 +19,9 @@ import type {
   ImportPreview,
   PreviewOptions,
 } from '../../queries/import-preview';
+import { ENCODING_FOOTER, listEncodingOptions } from './encoding-options';
 import { DATE_ORDER_LABELS } from './import-labels';
+import { useMaskNumbers } from './use-mask-numbers';
 
 const DATE_ORDER_OPTIONS: Option<DateOrder>[] = [
   {
@@ -54,26 +56,6 @@ const SEPARATOR_OPTIONS: Option<DecimalSeparator>[] = [
   { value: '.', label: 'Point', subtitle: '1,234.56' },
   { value: ',', label: 'Comma', subtitle: '1.234,56' },
 ];
-const ENCODING_OPTIONS: Option<string>[] = [
-  { value: 'windows-1252', label: 'Western European' },
-  { value: 'windows-1250', label: 'Central European' },
-  { value: 'windows-1257', label: 'Baltic' },
-  { value: 'windows-1251', label: 'Cyrillic' },
-  { value: 'windows-1253', label: 'Greek' },
-  { value: 'windows-1254', label: 'Turkish' },
-  { value: 'windows-1255', label: 'Hebrew' },
-  { value: 'windows-1256', label: 'Arabic' },
-  { value: 'shift_jis', label: 'Japanese' },
-  { value: 'gb18030', label: 'Simplified Chinese' },
-  { value: 'big5', label: 'Traditional Chinese' },
-  { value: 'euc-kr', label: 'Korean' },
-];
-
-function listEncodingOptions(encoding: string): Option<string>[] {
-  return ENCODING_OPTIONS.some(({ value }) => value === encoding)
-    ? ENCODING_OPTIONS
-    : [{ value: encoding, label: encoding.toUpperCase() }, ...ENCODING_OPTIONS];
-}
 
 type FormatFieldsProps = {
   preview: ImportPreview;
@@ -87,6 +69,7 @@ export function FormatFields({
 }: FormatFieldsProps): ReactElement {
   const { table, options, result } = preview;
   const [isCurrencyPickerVisible, setIsCurrencyPickerVisible] = useState(false);
+  const maskNumbers = useMaskNumbers();
   const detected = result.ok ? result : null;
   const dateOrder = options.dateOrder ?? detected?.dateOrder;
   const expenseSign = options.expenseSign ?? detected?.expenseSign;
@@ -126,9 +109,9 @@ export function FormatFields({
           <OptionField
             icon={Languages}
             label="Alphabet"
-            footer="Change this if accented or other letters look wrong."
-            options={listEncodingOptions(table.legacyEncoding)}
-            value={table.legacyEncoding}
+            footer={ENCODING_FOOTER}
+            options={listEncodingOptions(table.legacyEncoding, maskNumbers)}
+            value={table.legacyEncoding.name}
             onChange={(encoding) => onChange({ encoding })}
           />
         )}

@@ -15,6 +15,7 @@ import type {
 } from '../../queries/import-preview';
 import { accentColors } from '../../theme';
 import { ColumnFields } from './column-fields';
+import { EncodingQuestionCard } from './encoding-question-card';
 import { FirstRows } from './first-rows';
 import { FormatFields } from './format-fields';
 import {
@@ -47,8 +48,11 @@ export function ImportPreviewForm({
 }: ImportPreviewFormProps): ReactElement {
   const formatter = useFormatter();
   const { fileName, table, options, result } = preview;
+  const encodingGuess = options.encoding ? null : table.legacyEncoding;
   const importable =
-    result.ok && countPlannedRecords(result.plan) > 0 ? result : null;
+    !encodingGuess && result.ok && countPlannedRecords(result.plan) > 0
+      ? result
+      : null;
 
   const footer = (
     <>
@@ -84,31 +88,42 @@ export function ImportPreviewForm({
           />
         }
       />
-      {importable && (
-        <PlanSummary label="Ready to import" plan={importable.plan} />
-      )}
-      {result.ok && !importable && (
-        <NoticeCard
-          icon={CircleCheck}
-          color={accentColors.green}
-          title="Nothing new to import"
-          message="You already have everything that can be imported from this file."
+      {encodingGuess ? (
+        <EncodingQuestionCard
+          guess={encodingGuess}
+          onAnswer={(encoding) => onChangeOptions({ encoding })}
         />
+      ) : (
+        <>
+          {importable && (
+            <PlanSummary label="Ready to import" plan={importable.plan} />
+          )}
+          {result.ok && !importable && (
+            <NoticeCard
+              icon={CircleCheck}
+              color={accentColors.green}
+              title="Nothing new to import"
+              message="You already have everything that can be imported from this file."
+            />
+          )}
+          {!result.ok && (
+            <RowsFailureCard failure={result} onAnswer={onChangeOptions} />
+          )}
+          <PlanNotes
+            plan={result.ok ? result.plan : undefined}
+            skippedRows={
+              'skippedRows' in result ? result.skippedRows : undefined
+            }
+          />
+          {importable && <FirstRows plan={importable.plan} />}
+          <ColumnFields
+            table={table}
+            mapping={options.mapping}
+            onChange={onChangeOptions}
+          />
+          <FormatFields preview={preview} onChange={onChangeOptions} />
+        </>
       )}
-      {!result.ok && (
-        <RowsFailureCard failure={result} onAnswer={onChangeOptions} />
-      )}
-      <PlanNotes
-        plan={result.ok ? result.plan : undefined}
-        skippedRows={'skippedRows' in result ? result.skippedRows : undefined}
-      />
-      {importable && <FirstRows plan={importable.plan} />}
-      <ColumnFields
-        table={table}
-        mapping={options.mapping}
-        onChange={onChangeOptions}
-      />
-      <FormatFields preview={preview} onChange={onChangeOptions} />
     </FormScreen>
   );
 }

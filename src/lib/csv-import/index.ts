@@ -4,6 +4,7 @@ import { readTable } from './read-table';
 import type { ImportOptions, ParseImportResult } from './types';
 
 export { detectMapping, detectSource } from './columns';
+export { decodeWords } from './encoding-sample';
 export { parseRows, readTable };
 export * from './types';
 

@@ -36,13 +36,21 @@ export type ExpenseSign = 'negative' | 'positive';
 /** `rowNumber` is the one that a spreadsheet shows: 1-based, counting empty rows. */
 export type TableRow = { rowNumber: number; cells: string[] };
 
+/** A code page, which can only be guessed. */
+export type LegacyEncoding = {
+  /** The WHATWG name. */
+  name: string;
+  /** For `decodeWords`. */
+  sample: Uint8Array;
+};
+
 export type ImportTable = {
   /** Empty strings when the file has no header. */
   columnNames: string[];
   /** The rows below the header, without the empty ones. */
   rows: TableRow[];
-  /** The WHATWG name of a code page, which can only be guessed. Null for ASCII and Unicode. */
-  legacyEncoding: string | null;
+  /** Null for ASCII and Unicode. */
+  legacyEncoding: LegacyEncoding | null;
 };
 
 /** The user's answers. Each one replaces a detection. */

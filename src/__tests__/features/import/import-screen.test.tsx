@@ -36,6 +36,43 @@ it('stays on the introduction when the picker is cancelled', async () => {
   expect(screen.getByText('Bring your history')).toBeOnTheScreen();
 });
 
+describe('a file in a code page', () => {
+  function openLatin1File(name) {
+    const text = `Date,Name,Amount\n2026-11-03,${name},9`;
+    return openFile([], { file: { content: Buffer.from(text, 'latin1') } });
+  }
+
+  it('cannot be imported until its spelling is confirmed', async () => {
+    await openLatin1File('Caffè Nero');
+    expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  });
+
+  it('can be imported once its spelling is confirmed', async () => {
+    await openLatin1File('Müll');
+    await press('Yes, that’s right');
+    expect(
+      screen.getByRole('button', { name: 'Import 1 payment' }),
+    ).toBeEnabled();
+  });
+
+  it('is imported in the spelling that was chosen', async () => {
+    const app = await openLatin1File('Caffè Nero');
+    await press('No, show others');
+    await press('Western European, Caffè', 'radio');
+    await press('Import 1 payment');
+    expect(await readStored(app)).toMatchObject([{ name: 'Caffè Nero' }]);
+  });
+
+  it('is read again when its alphabet is changed later', async () => {
+    // Łódź in Windows-1250.
+    await openLatin1File('Rent for the flat in \xa3\xf3d\x9f');
+    await press('Yes, that’s right');
+    await press(/^Alphabet/);
+    await press(/^Central European/, 'radio');
+    expect(screen.getByText('Rent for the flat in Łódź')).toBeOnTheScreen();
+  });
+});
+
 describe('the preview', () => {
   it.each(['$82.90', '$1,500.00', 'Nov 19, 2026 · Pets', '1 new category'])(
     'shows %s',
@@ -77,18 +114,6 @@ describe('the preview', () => {
     expect(
       screen.getByRole('button', { name: 'Import 1 payment' }),
     ).toBeOnTheScreen();
-  });
-
-  it('reads the file again in a chosen alphabet', async () => {
-    // Łódź in Windows-1250.
-    const content = Buffer.from(
-      'Date,Name,Amount\n2026-11-03,Rent for the flat in \xa3\xf3d\x9f,9',
-      'latin1',
-    );
-    await openFile([], { file: { content } });
-    await press(/^Alphabet/);
-    await press('Central European', 'radio');
-    expect(screen.getByText('Rent for the flat in Łódź')).toBeOnTheScreen();
   });
 
   it('reads UTF-16, which the TextDecoder of Expo cannot', async () => {
