@@ -105,11 +105,13 @@ export async function* selectBackupChunks(
 function acquireReadSession(
   database: Database,
 ): Promise<{ session: SqlExecutor; release: () => void }> {
-  return new Promise((resolve) => {
-    void database.read(
-      (session) =>
-        new Promise<void>((release) => resolve({ session, release })),
-    );
+  return new Promise((resolve, reject) => {
+    database
+      .read(
+        (session) =>
+          new Promise<void>((release) => resolve({ session, release })),
+      )
+      .catch(reject);
   });
 }
 

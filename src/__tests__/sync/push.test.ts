@@ -138,7 +138,7 @@ it('stops at the first batch when the quota is full', async () => {
   expect(push).toHaveBeenCalledTimes(1);
 });
 
-it('keeps a record queued when it is edited during its push', async () => {
+it('pushes an edit that was made during a push in the next run', async () => {
   const id = await addTransaction(device.database);
   interceptNextRequest(device, 'push', () =>
     updateTransaction(device.database, id, { name: 'Edited' }),
@@ -147,6 +147,17 @@ it('keeps a record queued when it is edited during its push', async () => {
   await syncDevices(device, device);
 
   expect(findCloudRecord(cloud, id).payload).toContain('Edited');
+});
+
+it('confirms only the pushed version, so an edit during the push is still pending', async () => {
+  const id = await addTransaction(device.database);
+  interceptNextRequest(device, 'push', () =>
+    updateTransaction(device.database, id, { name: 'Edited' }),
+  );
+
+  await syncDevices(device);
+
+  expect(getPendingCount()).toBe(1);
 });
 
 it('takes the version that another device saved between the pull and the push', async () => {

@@ -8,11 +8,11 @@ import { AppMark } from '../../components/app-mark';
 import { ListGroup } from '../../components/list-group';
 import { ListRow } from '../../components/list-row';
 import { Screen } from '../../components/screen';
+import { SettingsBadge } from '../../components/settings-badge';
 import { Text } from '../../components/text';
 import { useTheme } from '../../components/use-theme';
 import { useServices } from '../../stores/services-context';
 import { radii, spacing } from '../../theme';
-import { SettingsBadge } from '../../components/settings-badge';
 
 const PRIVACY_STATEMENTS = [
   {

@@ -9,11 +9,11 @@ import { type ReactElement, useState } from 'react';
 import { CurrencyPicker } from '../../components/currency-picker';
 import { ListRow } from '../../components/list-row';
 import { OptionField } from '../../components/option-picker';
+import { SettingsBadge } from '../../components/settings-badge';
 import { useFormatter } from '../../components/use-formatter';
 import { LIMITS } from '../../lib/records';
 import { useCategoryIndexQuery } from '../../queries/category-index';
 import { useSettings, useUpdateSettings } from '../../stores/settings-store';
-import { SettingsBadge } from '../../components/settings-badge';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System', icon: SunMoon },

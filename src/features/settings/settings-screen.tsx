@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/list-group';
 import { ListRow } from '../../components/list-row';
 import { TabScreen } from '../../components/screen';
+import { SettingsBadge } from '../../components/settings-badge';
 import { SwitchRow } from '../../components/switch';
 import { IMPORT_ROUTE, WIDGET_GUIDE_ROUTE } from '../../lib/routes';
 import { useServices } from '../../stores/services-context';
@@ -18,7 +19,6 @@ import { AppLockRow } from '../app-lock/app-lock-row';
 import { ExportCsvRow } from '../backup/export-csv-row';
 import { SyncSettingsRow } from '../sync/sync-settings-row';
 import { PreferenceRows } from './preference-rows';
-import { SettingsBadge } from '../../components/settings-badge';
 
 function PrivacyModeRow(): ReactElement {
   const isOn = useSettings((settings) => settings.quickEntryPrivate);

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { deleteAllBackups } from '../../db/backup-directory';
 import type { Dialogs } from '../../services/dialogs';
 import { useServices } from '../../stores/services-context';
 import { useResetSettings } from '../../stores/settings-store';
 import { useSyncEngine } from '../../stores/sync-store';
 import { useShowToast } from '../../stores/toast-store';
+import { deleteRecordCopies } from '../backup/delete-record-copies';
 import { describeSyncProblem } from '../sync/describe-sync-problem';
 
 type DeletionScope = 'thisDevice' | 'everywhere';
@@ -41,25 +41,13 @@ export function useDeleteAllData(): {
   /** Asks first. Reminders and widget data follow from the database's `erase` event. */
   deleteAllData(): Promise<void>;
 } {
-  const { dialogs, files, notifications } = useServices();
+  const services = useServices();
+  const { dialogs } = services;
   const syncEngine = useSyncEngine();
   const resetSettings = useResetSettings();
   const showToast = useShowToast();
   const [isDeleting, setIsDeleting] = useState(false);
   const isPendingRef = useRef(false);
-
-  /** Attempts every step, and resolves with whether all of them succeeded. */
-  async function clearDeviceState(): Promise<boolean> {
-    const results = await Promise.allSettled([
-      deleteAllBackups(files.backups),
-      files.clearTemporaryFiles(),
-      notifications.clearDelivered(),
-    ]);
-    const areSettingsReset = await resetSettings();
-    return (
-      areSettingsReset && results.every(({ status }) => status === 'fulfilled')
-    );
-  }
 
   async function deleteInScope(scope: DeletionScope): Promise<void> {
     const result = await (scope === 'everywhere'
@@ -71,7 +59,9 @@ export function useDeleteAllData(): {
         message: `${describeSyncProblem(result.problem).title}. Nothing on this device was deleted.`,
       });
     }
-    if (!(await clearDeviceState())) {
+    const areCopiesDeleted = await deleteRecordCopies(services);
+    const areSettingsReset = await resetSettings();
+    if (!areCopiesDeleted || !areSettingsReset) {
       return dialogs.showAlert({
         title: 'Not everything was deleted',
         message:

@@ -13,12 +13,12 @@ import { EmptyState } from '../../components/empty-state';
 import { ListGroup } from '../../components/list-group';
 import { ListRow } from '../../components/list-row';
 import { Screen } from '../../components/screen';
+import { SettingsBadge } from '../../components/settings-badge';
 import {
   type EntitlementOutcome,
   type EntitlementsStore,
   EntitlementsStoreContext,
 } from '../../stores/entitlements-store';
-import { SettingsBadge } from '../../components/settings-badge';
 
 const TITLE = 'Support Dueline';
 

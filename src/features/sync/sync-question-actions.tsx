@@ -6,11 +6,12 @@ import { useSyncEngine } from '../../stores/sync-store';
 import { useShowToast } from '../../stores/toast-store';
 import type { SyncAnswer } from '../../sync/sync-engine';
 import type { SyncQuestion } from '../../sync/sync-status';
+import { deleteRecordCopies } from '../backup/delete-record-copies';
 
 type AnswerText = { label: string; confirmation: ConfirmRequest };
 
 const ERASE_WARNING =
-  'Every bill, plan and payment on this device will be deleted';
+  'Every bill, plan, payment and automatic backup on this device will be deleted';
 
 const ANSWER_TEXTS: Record<
   SyncQuestion['reason'],
@@ -64,19 +65,26 @@ export function SyncQuestionActions({
   question: SyncQuestion;
 }): ReactElement {
   const engine = useSyncEngine();
-  const { dialogs } = useServices();
+  const services = useServices();
   const showToast = useShowToast();
   const texts = ANSWER_TEXTS[question.reason];
 
-  async function submitAnswer(answer: SyncAnswer): Promise<void> {
-    if (!(await dialogs.confirm(texts[answer].confirmation))) return;
+  /** Resolves with false when this device's storage failed. The status shows a failure of the run that follows. */
+  async function applyAnswer(answer: SyncAnswer): Promise<boolean> {
+    // The files go first: after a failure the question is still there to answer again.
+    if (answer === 'erase' && !(await deleteRecordCopies(services)))
+      return false;
     const result = await engine.answerQuestion(question, answer);
-    if (!result.ok && result.problem.reason === 'storageFailed') {
-      showToast({
-        message: 'Couldn’t save that. Please try again.',
-        tone: 'error',
-      });
-    }
+    return result.ok || result.problem.reason !== 'storageFailed';
+  }
+
+  async function submitAnswer(answer: SyncAnswer): Promise<void> {
+    if (!(await services.dialogs.confirm(texts[answer].confirmation))) return;
+    if (await applyAnswer(answer)) return;
+    showToast({
+      message: 'Couldn’t finish that. Please try again.',
+      tone: 'error',
+    });
   }
 
   return (

@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { Badge } from '../../components/badge';
 import { ListRow } from '../../components/list-row';
+import { SettingsBadge } from '../../components/settings-badge';
 import { useSettings } from '../../stores/settings-store';
-import { accentColors } from '../../theme';
 import { SyncSwitchRow } from './sync-switch-row';
 import { useLastSyncedText } from './use-last-synced-text';
 import { useSyncSummary } from './use-sync-summary';
@@ -23,13 +22,7 @@ export function SyncSettingsRow(): ReactElement {
       {isEnabled && needsAttention && (
         <ListRow
           label="Sync needs your attention"
-          leading={
-            <Badge
-              icon={CloudAlert}
-              color={accentColors.orange}
-              shape="square"
-            />
-          }
+          leading={<SettingsBadge icon={CloudAlert} color="orange" />}
           isDanger
           hasChevron
           onPress={openDetails}
@@ -39,9 +32,7 @@ export function SyncSettingsRow(): ReactElement {
         <ListRow
           label="Last synced"
           value={lastSyncedText ?? 'Not yet'}
-          leading={
-            <Badge icon={RefreshCw} color={accentColors.teal} shape="square" />
-          }
+          leading={<SettingsBadge icon={RefreshCw} color="teal" />}
           onPress={openDetails}
         />
       )}

@@ -1,10 +1,9 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import type { ReactElement } from 'react';
-import { Badge } from '../../components/badge';
+import { SettingsBadge } from '../../components/settings-badge';
 import { SwitchRow } from '../../components/switch';
 import { useSettings } from '../../stores/settings-store';
 import { useSyncEngine } from '../../stores/sync-store';
-import { accentColors } from '../../theme';
 
 export function SyncSwitchRow({
   subtitle,
@@ -17,7 +16,7 @@ export function SyncSwitchRow({
     <SwitchRow
       label="iCloud sync"
       subtitle={subtitle}
-      leading={<Badge icon={Cloud} color={accentColors.teal} shape="square" />}
+      leading={<SettingsBadge icon={Cloud} color="teal" />}
       isOn={isEnabled}
       onChange={(isOn) => void (isOn ? engine.enable() : engine.disable())}
     />

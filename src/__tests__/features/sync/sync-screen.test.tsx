@@ -180,6 +180,24 @@ describe.each([
     expect(await readTransactionNames(app)).toEqual([]);
   });
 
+  it('deletes the automatic backups with the records', async () => {
+    app.services.files.backupTexts.set('1-restore-0.jsonl', '');
+
+    await press(erase[0]);
+    await app.answerDialog(erase[1]);
+
+    expect(app.services.files.backupTexts.size).toBe(0);
+  });
+
+  it('keeps the question open when a backup cannot be deleted', async () => {
+    app.services.files.backups.listFiles = () => Promise.reject(new Error());
+
+    await press(erase[0]);
+    await app.answerDialog(erase[1]);
+
+    expect(screen.getByRole('button', { name: erase[0] })).toBeOnTheScreen();
+  });
+
   it('erases nothing when the confirmation is cancelled', async () => {
     await press(erase[0]);
     await app.answerDialog('Cancel');
