@@ -27,8 +27,8 @@ async function findEarlierEntry(
 ): Promise<EarlierEntry | undefined> {
   const [transaction] = await session.selectAll<EarlierEntry>(
     // A down payment or a payoff is not a typical amount.
-    `SELECT categoryId, amountMinor, currency FROM transactions INDEXED BY transactions_by_name
-     WHERE normalizedName = ? AND kind = ? AND role IS NULL AND isIgnored = 0
+    `SELECT categoryId, amountMinor, currency FROM visible_transactions
+     WHERE normalizedName = ? AND kind = ? AND role IS NULL
      ORDER BY date DESC LIMIT 1`,
     [normalizedName, kind],
   );

@@ -17,6 +17,14 @@ export type OpenDatabaseResult =
   | { ok: true; database: Database }
   | { ok: false; reason: 'newerVersion' | 'unreadable' };
 
+// FULL makes a commit survive a power loss. A 32 MB cache holds the search index of 200,000 transactions; the default is 2 MB.
+const CONNECTION_PRAGMAS = `
+PRAGMA journal_mode = WAL;
+PRAGMA synchronous = FULL;
+PRAGMA cache_size = -32000;
+PRAGMA temp_store = MEMORY;
+`;
+
 async function prepareDatabase({
   beforeMigration,
   migrations = MIGRATIONS,
@@ -26,9 +34,7 @@ async function prepareDatabase({
   const version = await readSchemaVersion(connection);
   if (version > migrations.length) return { ok: false, reason: 'newerVersion' };
 
-  await connection.execute(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
-  );
+  await connection.execute(CONNECTION_PRAGMAS);
   if (version < migrations.length) {
     if (version > 0) await beforeMigration?.(connection);
     await applyMigrations(connection, migrations, version);

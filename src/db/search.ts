@@ -43,8 +43,6 @@ export type SearchResults = SearchPage & {
 
 type Condition = { sql: string; parameters: SqlValue[] };
 
-const EMPTY_PAGE: SearchPage = { transactions: [], nextCursor: null };
-
 function joinConditions(
   operator: 'AND' | 'OR',
   conditions: readonly (Condition | null)[],
@@ -121,6 +119,24 @@ async function selectPage(
   };
 }
 
+function buildIdCondition({ transactions }: SearchPage): Condition {
+  return {
+    sql: `id IN ${JSON_LIST}`,
+    parameters: [JSON.stringify(transactions.map(({ id }) => id))],
+  };
+}
+
+function selectTotals(
+  sql: SqlExecutor,
+  condition: Condition,
+): Promise<SearchTotal[]> {
+  return sql.selectAll<SearchTotal>(
+    `SELECT kind, currency, count(*) AS count, sum(amountMinor) AS amountMinor
+     FROM visible_transactions WHERE ${condition.sql} GROUP BY kind, currency`,
+    condition.parameters,
+  );
+}
+
 export function readSearchResults(
   database: Database,
   query: SearchQuery,
@@ -129,16 +145,14 @@ export function readSearchResults(
   return database.read(async (session) => {
     const index = await selectCategoryIndex(session);
     const condition = buildCondition(query, index, null);
-    const totals = await session.selectAll<SearchTotal>(
-      `SELECT kind, currency, count(*) AS count, sum(amountMinor) AS amountMinor
-       FROM visible_transactions WHERE ${condition.sql} GROUP BY kind, currency`,
-      condition.parameters,
+    const page = await selectPage(session, condition);
+    // When the page holds every match, its ids spare a second scan of the index.
+    const totals = await selectTotals(
+      session,
+      page.nextCursor ? condition : buildIdCondition(page),
     );
     return {
-      // With no match, a page would scan the whole index a second time.
-      ...(totals.length > 0
-        ? await selectPage(session, condition)
-        : EMPTY_PAGE),
+      ...page,
       query,
       schedules: matchSchedules(
         await session.listLedgers(),

@@ -62,8 +62,7 @@ export function selectPayments(
   return selectRecords(
     sql,
     'transaction',
-    // The unary plus keeps SQLite from choosing the date index, which would scan every transaction.
-    'transactions WHERE scheduleId = ? AND +isIgnored = 0 ORDER BY occurrenceDate',
+    'visible_transactions WHERE scheduleId = ? ORDER BY occurrenceDate',
     [scheduleId],
   );
 }

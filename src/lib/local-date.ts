@@ -106,7 +106,7 @@ export function getWeekday(date: LocalDate): number {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return fromDayNumber(toDayNumber(date) + dayCount);
+  return dayCount === 0 ? date : fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 /** Clamps to the end of a shorter month. Chained calls drift, so always add to the original date. */

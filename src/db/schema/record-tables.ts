@@ -64,8 +64,8 @@ CREATE TABLE transactions (
 );
 -- Covers totals and search, which therefore never read the table.
 CREATE INDEX transactions_by_date ON transactions (
-  isIgnored, date, id, kind, currency, categoryId, amountMinor, amountText, normalizedName, normalizedNote
-);
+  date, id, normalizedName, normalizedNote, amountText, kind, currency, categoryId, amountMinor, isIgnored
+) WHERE isIgnored = 0;
 CREATE INDEX transactions_by_schedule ON transactions (scheduleId, occurrenceDate) WHERE scheduleId IS NOT NULL;
 CREATE INDEX transactions_by_name ON transactions (normalizedName, date);
 CREATE INDEX transactions_by_import_key ON transactions (importKey) WHERE importKey IS NOT NULL;

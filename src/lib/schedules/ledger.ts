@@ -4,6 +4,7 @@ import {
   addMonths,
   countDaysBetween,
   type LocalDate,
+  MAX_DATE,
 } from '../local-date';
 import {
   type Draft,
@@ -41,6 +42,8 @@ export type Ledger = {
   skippedIndexes: IndexRanges;
   /** Empty when the schedule is archived or paid off. */
   unpaidIndexes: IndexRanges;
+  /** No unpaid occurrence is shown before this date, so a read of earlier dates can skip the ledger. */
+  unpaidLowerBound: LocalDate;
   amountByIndex: ReadonlyMap<number, number>;
   movedDateByIndex: ReadonlyMap<number, LocalDate>;
   /** The occurrence that each orphaned payment settles, by the payment's `occurrenceDate`. */
@@ -121,6 +124,21 @@ function estimateAmount(
   return Math.round(sumNumbers(amounts) / amounts.length);
 }
 
+function getUnpaidLowerBound(
+  series: Series,
+  unpaidIndexes: IndexRanges,
+  movedDateByIndex: ReadonlyMap<number, LocalDate>,
+): LocalDate {
+  const firstIndex = unpaidIndexes[0]?.[0];
+  if (firstIndex === undefined) return MAX_DATE;
+
+  let bound = addDays(getSeriesDate(series, firstIndex), -series.maxShiftDays);
+  for (const [index, date] of movedDateByIndex) {
+    if (date < bound && hasIndex(unpaidIndexes, index)) bound = date;
+  }
+  return bound;
+}
+
 export function buildLedger(
   schedule: Schedule,
   overrides: readonly OccurrenceOverride[],
@@ -154,6 +172,9 @@ export function buildLedger(
     ...cancelledIndexes,
   ]);
   const hasEnded = schedule.status === 'archived' || payments.isPaidOff;
+  const unpaidIndexes = hasEnded
+    ? []
+    : invertRanges(closedIndexes, series.length);
 
   return {
     schedule,
@@ -162,7 +183,12 @@ export function buildLedger(
     series,
     paidIndexes,
     skippedIndexes: addIndexes([], skips),
-    unpaidIndexes: hasEnded ? [] : invertRanges(closedIndexes, series.length),
+    unpaidIndexes,
+    unpaidLowerBound: getUnpaidLowerBound(
+      series,
+      unpaidIndexes,
+      movedDateByIndex,
+    ),
     amountByIndex,
     movedDateByIndex,
     indexByOrphanDate,

@@ -32,7 +32,6 @@ export type Occurrence = {
 type Settlement = 'unpaid' | 'paid' | 'skipped';
 
 export const PROJECTION_MONTH_COUNT = 60;
-export const MAX_WEEKEND_SHIFT_DAYS = 2;
 
 const SATURDAY = 6;
 const SUNDAY = 0;
@@ -133,10 +132,7 @@ function getCandidateBounds(
   { series }: Ledger,
   range: DateRange,
 ): [start: number, end: number] {
-  const hasWeekendShift = series.segments.some(
-    ({ term }) => term.weekendAdjustment !== 'none',
-  );
-  const margin = hasWeekendShift ? MAX_WEEKEND_SHIFT_DAYS : 0;
+  const margin = series.maxShiftDays;
   return [
     countSeriesDatesBefore(series, addDays(range.from, -margin)),
     countSeriesDatesBefore(series, addDays(range.to, margin + 1)),
@@ -188,6 +184,7 @@ export function listUnpaidOccurrences(
   today: LocalDate,
   limit = Infinity,
 ): Occurrence[] {
+  if (range.to < ledger.unpaidLowerBound) return [];
   return listBySettlement(ledger, 'unpaid', range, today, limit);
 }
 

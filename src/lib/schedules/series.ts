@@ -22,7 +22,14 @@ export type Segment = {
 };
 
 /** Every occurrence date of a schedule, numbered from 0 across its terms and pauses. */
-export type Series = { segments: readonly Segment[]; length: number };
+export type Series = {
+  segments: readonly Segment[];
+  length: number;
+  /** How far a weekend adjustment can move a date; 0 when no term has one. */
+  maxShiftDays: number;
+};
+
+const MAX_WEEKEND_SHIFT_DAYS = 2;
 
 function cutOutPauses(window: TermWindow, pauses: Pause[]): TermWindow[] {
   const windows: TermWindow[] = [];
@@ -64,7 +71,14 @@ export function buildSeries(schedule: Draft<Schedule>): Series {
     });
     length = endIndex;
   }
-  return { segments, length };
+  const hasShift = segments.some(
+    ({ term }) => term.weekendAdjustment !== 'none',
+  );
+  return {
+    segments,
+    length,
+    maxShiftDays: hasShift ? MAX_WEEKEND_SHIFT_DAYS : 0,
+  };
 }
 
 export function getSegment(

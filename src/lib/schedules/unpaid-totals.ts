@@ -11,7 +11,6 @@ import {
   getOccurrenceAt,
   getScheduledAmount,
   getScheduledValues,
-  MAX_WEEKEND_SHIFT_DAYS,
 } from './occurrences';
 import { countSeriesDatesBefore } from './series';
 
@@ -44,7 +43,7 @@ function countScheduledBefore(ledger: Ledger, date: LocalDate): number {
   const { series } = ledger;
   let count = countSeriesDatesBefore(
     series,
-    addDays(date, -MAX_WEEKEND_SHIFT_DAYS),
+    addDays(date, -series.maxShiftDays),
   );
   while (
     count < series.length &&
@@ -58,7 +57,7 @@ function countScheduledBefore(ledger: Ledger, date: LocalDate): number {
 /** The unpaid occurrences shown before `date`, without listing them. With today as `date`, the overdue ones. */
 export function sumUnpaidBefore(ledger: Ledger, date: LocalDate): UnpaidTotal {
   const { unpaidIndexes, amountByIndex, movedDateByIndex } = ledger;
-  if (unpaidIndexes.length === 0) return { count: 0, amountMinor: 0 };
+  if (date <= ledger.unpaidLowerBound) return { count: 0, amountMinor: 0 };
 
   const endIndex = countScheduledBefore(ledger, date);
   const indexes = clipRanges(unpaidIndexes, 0, endIndex);
