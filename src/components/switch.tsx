@@ -56,8 +56,13 @@ function useToggle({ isOn, onChange }: Omit<SwitchProps, 'label'>): () => void {
   };
 }
 
-/** A label and a switch outside a list, such as in a header. */
-export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
+/** A label and a switch outside a list, such as in a header. Set `isLabelHidden` in a row that shows the label and holds another control. */
+export function Switch({
+  label,
+  isOn,
+  onChange,
+  isLabelHidden = false,
+}: SwitchProps & { isLabelHidden?: boolean }): ReactElement {
   const toggle = useToggle({ isOn, onChange });
   return (
     <Touchable
@@ -67,9 +72,11 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
       onPress={toggle}
       style={styles.labeledSwitch}
     >
-      <Text variant="rowTitle" maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="rowTitle" maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      )}
       <SwitchIndicator isOn={isOn} />
     </Touchable>
   );
