@@ -11,7 +11,7 @@ export type Driver = {
   pickFile(
     buttonName: string,
     fileName: string,
-    content: string,
+    content: string | Buffer,
   ): Promise<void>;
   /** Reloads the app at `url`. Stored data stays. */
   reloadAt(url: string): Promise<void>;

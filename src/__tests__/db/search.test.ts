@@ -133,7 +133,9 @@ async function explainSearch(text) {
     selectAll.mock.calls
       .filter(([sql]) => sql.includes('visible_transactions'))
       .map(async ([sql, parameters]) =>
-        JSON.stringify(await connection.selectAll(`EXPLAIN QUERY PLAN ${sql}`, parameters)),
+        JSON.stringify(
+          await connection.selectAll(`EXPLAIN QUERY PLAN ${sql}`, parameters),
+        ),
       ),
   );
   return { pagePlan, totalsPlan };
@@ -149,10 +151,14 @@ it('totals more than one page from the covering date index', async () => {
   for (let index = 0; index <= SEARCH_PAGE_SIZE; index += 1) {
     await addTransaction(database, { name: 'Bus 42' });
   }
-  expect((await explainSearch('42')).totalsPlan).toContain('COVERING INDEX transactions_by_date');
+  expect((await explainSearch('42')).totalsPlan).toContain(
+    'COVERING INDEX transactions_by_date',
+  );
 });
 
 it('totals a single page without a second scan', async () => {
   await addTransaction(database, { name: 'Bus 42' });
-  expect((await explainSearch('42')).totalsPlan).not.toContain('transactions_by_date');
+  expect((await explainSearch('42')).totalsPlan).not.toContain(
+    'transactions_by_date',
+  );
 });

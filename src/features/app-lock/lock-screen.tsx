@@ -36,11 +36,6 @@ export function LockScreen(): ReactElement {
   );
 }
 
-/** Covers one route. A link can present a modal while the app is locked, and iOS draws it above the window overlay. */
-export function RouteLockScreen(): ReactElement | null {
-  return useAppLock().isLocked ? <LockScreen /> : null;
-}
-
 const styles = StyleSheet.create({
   footer: { position: 'absolute', gap: spacing.lg },
 });

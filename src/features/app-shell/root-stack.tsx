@@ -4,7 +4,7 @@ import {
   modalScreenOptions,
   useStackScreenOptions,
 } from '../../components/header-options';
-import { RouteLockScreen } from '../app-lock/lock-screen';
+import { RouteLockGate } from '../app-lock/route-lock-gate';
 import { PresentationContext } from './presentation';
 import { getRouteKind, type RouteKind } from './route-kind';
 
@@ -27,15 +27,12 @@ export function RootStack(): ReactElement {
       })}
       screenLayout={({ route, children }) => {
         const kind = getRouteKind(route.name);
-        return (
-          <>
-            {kind === 'sheet' ? (
-              <SheetContainer>{children}</SheetContainer>
-            ) : (
-              children
-            )}
-            {kind !== 'tabs' && <RouteLockScreen />}
-          </>
+        if (kind === 'tabs') return children;
+        const screen = <RouteLockGate>{children}</RouteLockGate>;
+        return kind === 'sheet' ? (
+          <SheetContainer>{screen}</SheetContainer>
+        ) : (
+          screen
         );
       }}
     />

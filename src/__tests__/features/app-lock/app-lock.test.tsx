@@ -95,6 +95,23 @@ describe('on return from the background', () => {
     ).toHaveLength(2);
   });
 
+  it('does not mount a screen that a link opens while it is locked', async () => {
+    const app = await renderLockedApp();
+    await returnFromBackground(app, CANCELLED);
+    await app.openUrl('/edit/category');
+    expect(
+      screen.queryByText('Save', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it('shows the screen that a link opened after the unlock', async () => {
+    const app = await renderLockedApp();
+    await returnFromBackground(app, CANCELLED);
+    await app.openUrl('/edit/category');
+    await returnFromBackground(app, { ok: true });
+    expect(screen.getByLabelText('Category name')).toBeTruthy();
+  });
+
   it('treats a dialog that is confirmed while it is locked as cancelled', async () => {
     const app = await renderLockedApp({}, '/settings/delete-data');
     const erase = jest.spyOn(app.database, 'erase');
