@@ -48,6 +48,12 @@ export type WidgetSnapshot = {
   days: WidgetDay[];
 };
 
+/** With no days, the widgets ask the user to open the app. */
+export const EMPTY_WIDGET_SNAPSHOT: WidgetSnapshot = {
+  version: WIDGET_SNAPSHOT_VERSION,
+  days: [],
+};
+
 export type WidgetSnapshotOptions = {
   today: LocalDate;
   isPrivate: boolean;

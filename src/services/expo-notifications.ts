@@ -75,13 +75,19 @@ export function createExpoNotifications(): Notifications {
     openSystemSettings: () => Linking.openSettings(),
 
     async replaceScheduled(notifications) {
-      await registerPayableCategory();
+      // Cancelling comes first, so that no later failure leaves outdated text scheduled.
       await ExpoNotifications.cancelAllScheduledNotificationsAsync();
-      await Promise.all(
+      // iOS can reject a request from an app that has no permission.
+      if (!(await ExpoNotifications.getPermissionsAsync()).granted) return;
+      await registerPayableCategory();
+      // Unlike `Promise.all`, this leaves no request in flight for the next call to miss.
+      const results = await Promise.allSettled(
         notifications.map((notification) =>
           ExpoNotifications.scheduleNotificationAsync(toRequest(notification)),
         ),
       );
+      const failure = results.find((result) => result.status === 'rejected');
+      if (failure) throw failure.reason;
     },
 
     async listDeliveredIds() {

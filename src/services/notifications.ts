@@ -32,6 +32,7 @@ export type Notifications = {
   openSystemSettings(): Promise<void>;
   /**
    * Cancels every scheduled notification and schedules `notifications`, whose times must be in the future.
+   * Without permission none is delivered, so call it again once permission is granted.
    * The caller awaits one call before it starts the next.
    */
   replaceScheduled(notifications: readonly LocalNotification[]): Promise<void>;

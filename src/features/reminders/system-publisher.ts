@@ -7,14 +7,40 @@ import {
 import { readWidgetSnapshot } from '../../db/widget-snapshot';
 import { createFormatter } from '../../lib/formatting';
 import { toLocalDate } from '../../lib/local-date';
+import {
+  EMPTY_WIDGET_SNAPSHOT,
+  type WidgetSnapshot,
+} from '../../lib/widget-snapshot';
+import type { LocalNotification } from '../../services/notifications';
 import type { Services } from '../../services/services';
 
 export type SystemPublisher = {
-  /** Never rejects: a step that fails leaves the others unaffected and runs again at the next call. Calls must not overlap. */
-  publish(isPrivate: boolean): Promise<void>;
+  /** Resolves with false when a step failed; the other steps still run. Calls must not overlap. */
+  publish(isPrivate: boolean): Promise<boolean>;
   /** Makes the next `publish` write even what has not changed. */
   invalidate(): void;
 };
+
+type PublishStep = {
+  update(isPrivate: boolean): Promise<void>;
+  /** Removes everything that `update` manages, without reading the database. */
+  clear(): Promise<void>;
+};
+
+/** Resolves with whether the update succeeded. */
+async function runStep(
+  step: PublishStep,
+  isPrivate: boolean,
+): Promise<boolean> {
+  try {
+    await step.update(isPrivate);
+    return true;
+  } catch {
+    // What was published before Privacy mode was switched on contains amounts.
+    if (isPrivate) await step.clear().catch(() => undefined);
+    return false;
+  }
+}
 
 /** Writes what iOS shows while the app is closed: the widget snapshot and the reminders. */
 export function createSystemPublisher(
@@ -25,24 +51,14 @@ export function createSystemPublisher(
   let snapshotJson: string | null = null;
   let planJson: string | null = null;
 
-  async function publishSnapshot(isPrivate: boolean): Promise<void> {
-    const snapshot = await readWidgetSnapshot(database, {
-      today: toLocalDate(clock.getNow()),
-      isPrivate,
-      formatter: createFormatter(locale.getLocale()),
-    });
+  function writeSnapshot(snapshot: WidgetSnapshot): void {
     const json = JSON.stringify(snapshot);
     if (json === snapshotJson) return;
     widgetBridge.writeSnapshot(json);
     snapshotJson = json;
   }
 
-  async function scheduleReminders(isPrivate: boolean): Promise<void> {
-    const plan = await readReminderPlan(database, {
-      now: clock.getNow(),
-      isPrivate,
-      formatter: createFormatter(locale.getLocale()),
-    });
+  async function schedulePlan(plan: LocalNotification[]): Promise<void> {
     const json = JSON.stringify(plan);
     if (json === planJson) return;
     // A failure can leave any part of the plan scheduled.
@@ -51,29 +67,49 @@ export function createSystemPublisher(
     planJson = json;
   }
 
-  async function clearDelivered(isPrivate: boolean): Promise<void> {
+  async function updateSnapshot(isPrivate: boolean): Promise<void> {
+    const snapshot = await readWidgetSnapshot(database, {
+      today: toLocalDate(clock.getNow()),
+      isPrivate,
+      formatter: createFormatter(locale.getLocale()),
+    });
+    writeSnapshot(snapshot);
+  }
+
+  async function updateScheduled(isPrivate: boolean): Promise<void> {
+    const plan = await readReminderPlan(database, {
+      now: clock.getNow(),
+      isPrivate,
+      formatter: createFormatter(locale.getLocale()),
+    });
+    await schedulePlan(plan);
+  }
+
+  async function updateDelivered(isPrivate: boolean): Promise<void> {
     const ids = await notifications.listDeliveredIds();
     if (ids.length === 0) return;
     if (isPrivate)
       await notifications.clearDelivered(ids.filter(hasAmountInText));
+    const today = toLocalDate(clock.getNow());
     await notifications.clearDelivered(
-      await readStaleNotificationIds(
-        database,
-        ids,
-        toLocalDate(clock.getNow()),
-      ),
+      await readStaleNotificationIds(database, ids, today),
     );
   }
 
+  const steps: PublishStep[] = [
+    {
+      update: updateSnapshot,
+      clear: async () => writeSnapshot(EMPTY_WIDGET_SNAPSHOT),
+    },
+    { update: updateScheduled, clear: () => schedulePlan([]) },
+    { update: updateDelivered, clear: () => notifications.clearDelivered() },
+  ];
+
   return {
     async publish(isPrivate) {
-      for (const runStep of [
-        publishSnapshot,
-        scheduleReminders,
-        clearDelivered,
-      ]) {
-        await runStep(isPrivate).catch(() => undefined);
-      }
+      const results: boolean[] = [];
+      for (const step of steps) results.push(await runStep(step, isPrivate));
+      return results.every(Boolean);
     },
     invalidate() {
       snapshotJson = null;

@@ -9,6 +9,7 @@ import { createSystemPublisher } from './system-publisher';
 
 /** Long enough for the screens to read and render a commit first. */
 export const PUBLISH_DELAY_MILLISECONDS = 400;
+export const RETRY_DELAY_MILLISECONDS = 10_000;
 
 /** Keeps the reminders and the widget snapshot current. Mount it once. */
 export function useSystemPublisher(): void {
@@ -22,11 +23,17 @@ export function useSystemPublisher(): void {
 
   useEffect(() => {
     const publisher = createSystemPublisher(database, services);
-    const task = createCoalescedTask(
-      () =>
-        publisher.publish(settingsStore.getState().settings.quickEntryPrivate),
-      PUBLISH_DELAY_MILLISECONDS,
-    );
+    const task = createCoalescedTask(publish, PUBLISH_DELAY_MILLISECONDS);
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    let isMounted = true;
+
+    async function publish(): Promise<void> {
+      clearTimeout(retryTimer);
+      const { quickEntryPrivate } = settingsStore.getState().settings;
+      const isPublished = await publisher.publish(quickEntryPrivate);
+      if (!isPublished && isMounted)
+        retryTimer = setTimeout(requestPublish, RETRY_DELAY_MILLISECONDS);
+    }
 
     function requestPublish(): void {
       task.request();
@@ -58,6 +65,8 @@ export function useSystemPublisher(): void {
 
     return () => {
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      isMounted = false;
+      clearTimeout(retryTimer);
       task.cancel();
     };
   }, [database, services, settingsStore, deviceStore]);
