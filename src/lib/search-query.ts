@@ -9,16 +9,11 @@ import {
   MAX_DATE,
 } from './local-date';
 import { formatPlainDecimal, splitDecimalText } from './money';
-import type { Category, Kind, Schedule } from './records';
+import type { Category, Kind } from './records';
 import type { Ledger } from './schedules/ledger';
-import {
-  listUnpaidOccurrences,
-  type Occurrence,
-} from './schedules/occurrences';
-import {
-  getScheduleStatus,
-  type ScheduleStatus,
-} from './schedules/schedule-progress';
+import { listUnpaidOccurrences } from './schedules/occurrences';
+import { getScheduleStatus } from './schedules/schedule-progress';
+import type { ScheduleSummary } from './schedules/schedule-summary';
 import { normalizeSearchText } from './search-text';
 
 export type SearchTerms = {
@@ -37,12 +32,8 @@ export type SearchQuery = SearchTerms & {
 /** `ids`, or every id except `ids` when `isComplement`. Only a complement can include the ids of missing categories. */
 export type CategorySet = { ids: string[]; isComplement: boolean };
 
-export type ScheduleMatch = {
-  schedule: Schedule;
-  status: ScheduleStatus;
-  /** The oldest unpaid occurrence within the query's range. */
-  nextOccurrence: Occurrence | null;
-};
+/** `next` is the oldest unpaid occurrence within the query's range. */
+export type ScheduleMatch = ScheduleSummary;
 
 export function parseSearchTerms(
   text: string,
@@ -121,10 +112,8 @@ function compareScheduleMatches(
   right: ScheduleMatch,
 ): number {
   return (
-    compareDates(
-      left.nextOccurrence?.date ?? MAX_DATE,
-      right.nextOccurrence?.date ?? MAX_DATE,
-    ) || (left.schedule.name < right.schedule.name ? -1 : 1)
+    compareDates(left.next?.date ?? MAX_DATE, right.next?.date ?? MAX_DATE) ||
+    (left.ledger.schedule.name < right.ledger.schedule.name ? -1 : 1)
   );
 }
 
@@ -151,19 +140,17 @@ export function matchSchedules(
       hasCategory(namedCategories, schedule.categoryId);
     if (!hasTextMatch && query.amountText === null) return [];
 
-    const [nextOccurrence = null] = listUnpaidOccurrences(
+    const [next = null] = listUnpaidOccurrences(
       ledger,
       range ?? ALL_DATES,
       today,
       1,
     );
-    if (range && !nextOccurrence) return [];
-    const { amountMinor } = nextOccurrence ?? schedule;
+    if (range && !next) return [];
+    const { amountMinor } = next ?? schedule;
     if (!hasTextMatch && !isAmountMatch(query, amountMinor, schedule.currency))
       return [];
-    return [
-      { schedule, nextOccurrence, status: getScheduleStatus(ledger, today) },
-    ];
+    return [{ ledger, next, status: getScheduleStatus(ledger, today) }];
   }
 
   return ledgers.flatMap(matchLedger).sort(compareScheduleMatches);

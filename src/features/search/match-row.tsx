@@ -14,6 +14,7 @@ import {
 import type { SearchTerms } from '../../lib/search-query';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useLocale } from '../../stores/device-store';
+import { joinLabels } from '../entries/entry-labels';
 
 function Highlight({ before, match, after }: HighlightParts): ReactElement {
   const { colors } = useTheme();
@@ -36,8 +37,8 @@ type MatchRowProps = {
   variant: EntryRowVariant;
   record: Pick<Transaction, 'name' | 'note' | 'categoryId'>;
   terms: SearchTerms;
-  /** The start of the subtitle, such as the date. */
-  summary: string;
+  /** A matching note or category is appended to it. */
+  subtitle: string;
   /** Whether the subtitle names the category even when the match is elsewhere. */
   showsCategory?: boolean;
   amount: AmountValue;
@@ -49,7 +50,7 @@ export function MatchRow({
   variant,
   record: { name, note, categoryId },
   terms: { normalizedText, amountText },
-  summary,
+  subtitle,
   showsCategory = false,
   amount,
   onPress,
@@ -75,7 +76,7 @@ export function MatchRow({
 
   const hasCategoryName =
     showsCategory && !detailParts && category.name !== name;
-  const subtitle = hasCategoryName ? `${summary} · ${category.name}` : summary;
+  const summary = joinLabels([subtitle, hasCategoryName && category.name]);
   const detail =
     detailParts && detailParts.before + detailParts.match + detailParts.after;
 
@@ -87,15 +88,15 @@ export function MatchRow({
       subtitle={
         detailParts ? (
           <>
-            {subtitle} · <Highlight {...detailParts} />
+            {summary} · <Highlight {...detailParts} />
           </>
         ) : (
-          subtitle
+          summary
         )
       }
       amount={amount}
       renderAmountText={() => amountParts && <Highlight {...amountParts} />}
-      accessibilityLabel={[name, subtitle, detail, formattedAmount]
+      accessibilityLabel={[name, summary, detail, formattedAmount]
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}

@@ -36,7 +36,7 @@ function buildItems(
   if (schedules.length > 0)
     items.push({ type: 'schedulesHeader', key: 'schedulesHeader' });
   for (const match of schedules)
-    items.push({ type: 'schedule', key: match.schedule.id, match });
+    items.push({ type: 'schedule', key: match.ledger.schedule.id, match });
 
   if (transactions.length > 0)
     items.push({ type: 'transactionsHeader', key: 'transactionsHeader' });
@@ -77,7 +77,7 @@ export function ResultList({
     switch (item.type) {
       case 'schedulesHeader': {
         const hasIncome = schedules.some(
-          ({ schedule }) => schedule.kind === 'income',
+          ({ ledger }) => ledger.schedule.kind === 'income',
         );
         return (
           <SectionHeader

@@ -8,52 +8,31 @@ import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import type { SearchResults, TransactionMatch } from '../../db/search';
 import { getScheduleRoute, getTransactionRoute } from '../../lib/routes';
-import { describeFrequency, isOneOff } from '../../lib/schedules/descriptions';
 import type { ScheduleMatch, SearchTerms } from '../../lib/search-query';
 import { sumByCurrency } from '../../lib/totals';
 import { useToday } from '../../stores/device-store';
 import { useSettings } from '../../stores/settings-store';
 import { spacing } from '../../theme';
-import { isOverdueExpense, joinLabels } from '../entries/entry-labels';
+import { joinLabels } from '../entries/entry-labels';
+import { getScheduleRowContent } from '../entries/schedule-row-content';
 import { MatchRow } from './match-row';
 import { KIND_LABELS } from './search-labels';
-
-const STATUS_LABELS = {
-  active: null,
-  paused: 'paused',
-  completed: 'completed',
-  archived: 'archived',
-};
 
 type ScheduleResultRowProps = { match: ScheduleMatch; terms: SearchTerms };
 
 export function ScheduleResultRow({
-  match: { schedule, status, nextOccurrence },
+  match,
   terms,
 }: ScheduleResultRowProps): ReactElement {
   const today = useToday();
-  const { formatDate } = useFormatter();
-  const isOverdue = nextOccurrence !== null && isOverdueExpense(nextOccurrence);
-  const unpaidVariant = isOverdue ? 'overdue' : 'projected';
-
+  const formatter = useFormatter();
+  const { schedule } = match.ledger;
   return (
     <View style={styles.schedule}>
       <MatchRow
-        variant={status === 'completed' ? 'paid' : unpaidVariant}
+        {...getScheduleRowContent(match, today, formatter)}
         record={schedule}
         terms={terms}
-        summary={joinLabels([
-          isOneOff(schedule) ? 'Once' : describeFrequency(schedule),
-          nextOccurrence
-            ? `${isOverdue ? 'was due' : 'next'} ${formatDate(nextOccurrence.date, today)}`
-            : STATUS_LABELS[status],
-        ])}
-        amount={{
-          amountMinor: (nextOccurrence ?? schedule).amountMinor,
-          currency: schedule.currency,
-          kind: schedule.kind,
-          isEstimate: nextOccurrence?.isEstimated,
-        }}
         onPress={() => router.push(getScheduleRoute(schedule.id))}
       />
     </View>
@@ -80,7 +59,7 @@ export function TransactionResultRow({
         variant="grouped"
         record={transaction}
         terms={terms}
-        summary={formatDate(date, today)}
+        subtitle={formatDate(date, today)}
         showsCategory
         amount={{ amountMinor, currency, kind }}
         onPress={() => router.push(getTransactionRoute(id))}

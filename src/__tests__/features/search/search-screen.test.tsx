@@ -104,7 +104,7 @@ it('opens a matching bill', async () => {
     seed: (database) => addBill(database, { startDate: '2027-01-28' }),
   });
   await searchFor('rent');
-  await press('Rent, Monthly · next Jan 28, $1,200.00');
+  await press('Rent, Next Jan 28 · Monthly, $1,200.00');
 
   expect(screen).toHaveSegments(['schedule', '[id]']);
 });
