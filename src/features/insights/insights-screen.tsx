@@ -1,16 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { Chip, ChipRow } from '../../components/chip';
 import { GroupCaption } from '../../components/list-group';
-import { PeriodNavigator } from '../../components/period-navigator';
+import { PeriodTabScreen } from '../../components/period-tab-screen';
 import { QueryContent } from '../../components/query-content';
-import { TabScreen } from '../../components/screen';
-import { SegmentedControl } from '../../components/segmented-control';
 import { useFormatter } from '../../components/use-formatter';
-import { PERIOD_UNIT_OPTIONS, usePeriod } from '../../components/use-period';
+import { usePeriod } from '../../components/use-period';
 import type { CurrencyCode } from '../../lib/currencies';
 import { getCurrencyName } from '../../lib/currency-names';
 import { getCurrencyChoice, type Trend } from '../../lib/insights/trend';
-import { MAX_DATE, MIN_DATE } from '../../lib/local-date';
 import { useTrend } from '../../queries/insights';
 import { useSettings } from '../../stores/settings-store';
 import { describeProjectionLimit } from '../timeline/projection-limit';
@@ -79,35 +76,16 @@ function InsightsContent({
 export function InsightsScreen(): ReactElement {
   const describeRange = useDescribeRange();
   const period = usePeriod('year');
-  const { unit, range } = period;
-  const query = useTrend(range);
+  const query = useTrend(period.range);
   const [chosenCurrency, setChosenCurrency] = useState<CurrencyCode | null>(
     null,
   );
 
   return (
-    <TabScreen
+    <PeriodTabScreen
       title="Insights"
-      actions={
-        <SegmentedControl
-          isCompact
-          label="Period"
-          options={PERIOD_UNIT_OPTIONS}
-          value={unit}
-          onChange={period.setUnit}
-        />
-      }
-      pinnedContent={
-        <PeriodNavigator
-          title={describeRange(range)}
-          unit={unit}
-          onPrevious={period.showPrevious}
-          onNext={period.showNext}
-          isPreviousDisabled={range.from <= MIN_DATE}
-          isNextDisabled={range.to >= MAX_DATE}
-          onToday={period.isCurrent ? undefined : period.showToday}
-        />
-      }
+      period={period}
+      periodTitle={describeRange(period.range)}
     >
       <QueryContent query={query} hasHero>
         {(trend) => (
@@ -118,6 +96,6 @@ export function InsightsScreen(): ReactElement {
           />
         )}
       </QueryContent>
-    </TabScreen>
+    </PeriodTabScreen>
   );
 }
