@@ -14,6 +14,7 @@ const MAX_BYTECODE_BYTES = 6_000_000;
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/?(dev|e2e|bench|src\/__tests__|node_modules\/dueline-dev)\//;
 
+/** Like the Release build, this emits a source map, which takes the debug information out of the bytecode. */
 function exportBundle(outputDirectory: string): string {
   execFileSync(
     'npx',

@@ -22,6 +22,11 @@ const withBuildSettings: ConfigPlugin<{ appGroup: string }> = (
       buildSettings.DUELINE_APP_GROUP = `"${appGroup}"`;
       buildSettings.DUELINE_ICLOUD_ENVIRONMENT =
         name === 'Release' ? 'Production' : 'Development';
+      // With a source map, hermesc leaves 1.3 MB of debug information out of the bytecode.
+      if (name === 'Release') {
+        buildSettings.SOURCEMAP_FILE =
+          '"$(DERIVED_FILE_DIR)/main.jsbundle.map"';
+      }
     }
     return modConfig;
   });
