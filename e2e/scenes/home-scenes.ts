@@ -1,9 +1,114 @@
+import { OCCURRENCE_SCENES } from './occurrence-scenes';
 import type { Scene } from './scene';
 
-export const HOME_SCENES: Scene[] = [
+const OVERVIEW_SCENES: Scene[] = [
   {
-    name: 'home',
-    options: { data: 'sample', url: '/' },
-    run: ({ capture }) => capture('start'),
+    name: 'home-overview',
+    options: { data: 'sample' },
+    async run({ capture, tap, scrollBy, reloadAt, waitForText }) {
+      await waitForText('Still due this month');
+      await capture('full');
+      await scrollBy(3000);
+      await capture('plans');
+      await scrollBy(-3000);
+      await tap('Hide amounts');
+      await capture('masked');
+      await tap('Show amounts');
+      await reloadAt('/?today=2027-06-10');
+      await waitForText(/^Autopay recorded/);
+      await capture('backlog');
+    },
   },
+  {
+    name: 'home-overview-stress',
+    options: { data: 'stress' },
+    async run({ capture, tap, scrollBy, waitForText }) {
+      await waitForText('Still due this month');
+      await capture('top');
+      await scrollBy(450);
+      await capture('rows');
+      await scrollBy(-450);
+      await tap('Still due');
+      await capture('currency-choice');
+    },
+  },
+];
+
+const TIMELINE_SCENES: Scene[] = [
+  {
+    name: 'home-timeline',
+    options: { data: 'sample', url: '/timeline' },
+    async run({ capture, tap, scrollBy, waitForText }) {
+      await waitForText('Gym');
+      await capture('month');
+      await tap('January 2027');
+      await capture('calendar-toggled');
+      await scrollBy(3000);
+      await capture('month-totals');
+      await tap('Year');
+      await tap('Next year');
+      await capture('year');
+      for (let step = 0; step < 5; step += 1) await tap('Next year');
+      await waitForText('Too far ahead');
+      await capture('projection-limit');
+    },
+  },
+  {
+    name: 'home-timeline-stress',
+    options: { data: 'stress', url: '/timeline' },
+    async run({ capture, tap, scrollBy, waitForText }) {
+      await waitForText('Cleaner');
+      await capture('month');
+      await tap('Year');
+      await scrollBy(-9000);
+      await capture('year');
+    },
+  },
+];
+
+const STATE_SCENES: Scene[] = [
+  {
+    name: 'home-states',
+    async run({ capture, tap, reloadAt, waitForText }) {
+      await waitForText('No bills yet');
+      await capture('overview-empty');
+      await tap('Timeline');
+      await waitForText('Nothing in January 2027');
+      await capture('timeline-empty');
+      await reloadAt('/?reads=hang');
+      await capture('overview-loading');
+      await tap('Timeline');
+      await capture('timeline-loading');
+      await reloadAt('/?reads=fail');
+      await waitForText('Try again');
+      await capture('overview-error');
+      await tap('Timeline');
+      await waitForText('Try again');
+      await capture('timeline-error');
+    },
+  },
+  {
+    name: 'home-shell',
+    options: { url: '/unknown/link' },
+    async run({ capture, reloadAt, waitForText }) {
+      await capture('not-found');
+      await reloadAt('/transaction/none');
+      await waitForText('Payment not found');
+      await capture('payment-not-found');
+      await reloadAt('/sheet/occurrence?scheduleId=none');
+      await waitForText('No longer due');
+      await capture('occurrence-not-found');
+      await reloadAt('/?database=newer');
+      await capture('newer-database');
+      await reloadAt('/?database=unreadable');
+      await capture('unreadable-database');
+    },
+  },
+];
+
+export const HOME_SCENES: Scene[] = [
+  ...OVERVIEW_SCENES,
+  ...TIMELINE_SCENES,
+  ...OCCURRENCE_SCENES,
+  ...STATE_SCENES,
 ];
