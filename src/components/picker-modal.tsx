@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
@@ -29,6 +30,12 @@ export function PickerModal({
 }: PickerModalProps): ReactElement {
   const { colors } = useTheme();
   const contentInsets = useContentInsets('modal');
+  const isFocused = useIsFocused();
+
+  // A link that opens a modal route dismisses this sheet natively, and `Modal` does not report it.
+  useEffect(() => {
+    if (isVisible && !isFocused) onClose();
+  }, [isVisible, isFocused, onClose]);
 
   return (
     <Modal

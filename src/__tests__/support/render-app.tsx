@@ -1,5 +1,9 @@
 import { router } from 'expo-router';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import {
+  getMockContext,
+  renderRouter,
+  screen,
+} from 'expo-router/testing-library';
 import { openNodeSqlConnection } from '../../../dev/sql-connection.node';
 import { createSqlFaults, injectSqlFaults } from '../../../dev/sql-faults';
 import { openDatabase } from '../../db/open-database';
@@ -17,6 +21,21 @@ afterEach(async () => {
     openConnections.splice(0).map((connection) => connection.close()),
   );
 });
+
+/** The modules of app/, loaded on first use. The library's `overrides` option cannot load +native-intent.ts. */
+function createRouteModules(extraRoutes) {
+  const appContext = getMockContext('app');
+  const modules = { ...extraRoutes };
+  for (const filePath of appContext.keys()) {
+    const name = filePath.replace(/^\.\/|\.tsx?$/g, '');
+    if (name in modules) continue;
+    Object.defineProperty(modules, name, {
+      enumerable: true,
+      get: () => appContext(filePath),
+    });
+  }
+  return modules;
+}
 
 /**
  * Starts the real routes on an in-memory SQLite database with fake services, under Jest's fake timers.
@@ -66,10 +85,7 @@ export async function renderApp({
   }
 
   async function launch(initialUrl) {
-    renderRouter(
-      { appDir: 'app', overrides: routes },
-      { initialUrl, wrapper: Wrapper },
-    );
+    renderRouter(createRouteModules(routes), { initialUrl, wrapper: Wrapper });
     await flushUpdates();
   }
 

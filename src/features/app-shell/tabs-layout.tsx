@@ -34,6 +34,8 @@ function TabContent({ routeKey, children }: TabContentProps): ReactElement {
 export function TabsLayout(): ReactElement {
   return (
     <Tabs
+      // With no tab history, `router.canGoBack()` means that a screen is open above the tabs.
+      backBehavior="none"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (

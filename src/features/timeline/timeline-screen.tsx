@@ -1,18 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { PeriodNavigator } from '../../components/period-navigator';
+import { useWindowDimensions } from 'react-native';
+import { PeriodTabScreen } from '../../components/period-tab-screen';
 import { QueryContent } from '../../components/query-content';
-import { TabScreen } from '../../components/screen';
-import { SegmentedControl } from '../../components/segmented-control';
 import { useFormatter } from '../../components/use-formatter';
 import { useIsLargeText } from '../../components/use-is-large-text';
-import { PERIOD_UNIT_OPTIONS } from '../../components/use-period';
-import {
-  getYear,
-  type LocalDate,
-  MAX_DATE,
-  MIN_DATE,
-} from '../../lib/local-date';
+import { getYear, type LocalDate } from '../../lib/local-date';
 import { useTimeline } from '../../queries/timeline';
 import { useToday } from '../../stores/device-store';
 import { TimelineCalendar } from './timeline-calendar';
@@ -46,47 +38,29 @@ export function TimelineScreen(): ReactElement {
       : String(getYear(range.from));
 
   return (
-    <TabScreen
+    <PeriodTabScreen
       title="Timeline"
+      period={period}
+      periodTitle={title}
       isScrollable={false}
-      actions={
-        <SegmentedControl
-          isCompact
-          label="Period"
-          options={PERIOD_UNIT_OPTIONS}
-          value={unit}
-          onChange={period.setUnit}
-        />
+      disclosure={
+        unit === 'month'
+          ? {
+              isExpanded,
+              hint: `${isExpanded ? 'Hides' : 'Shows'} the calendar`,
+              onToggle: () => setIsExpanded(!isExpanded),
+            }
+          : undefined
       }
       pinnedContent={
-        <View>
-          <PeriodNavigator
-            title={title}
-            unit={unit}
-            onPrevious={period.showPrevious}
-            onNext={period.showNext}
-            isPreviousDisabled={range.from <= MIN_DATE}
-            isNextDisabled={range.to >= MAX_DATE}
-            onToday={period.isCurrent ? undefined : period.showToday}
-            disclosure={
-              unit === 'month'
-                ? {
-                    isExpanded,
-                    hint: `${isExpanded ? 'Hides' : 'Shows'} the calendar`,
-                    onToggle: () => setIsExpanded(!isExpanded),
-                  }
-                : undefined
-            }
+        hasCalendar && (
+          <TimelineCalendar
+            month={range.from}
+            timeline={query.data}
+            selectedDate={selection?.date ?? today}
+            onSelectDate={selectDate}
           />
-          {hasCalendar && (
-            <TimelineCalendar
-              month={range.from}
-              timeline={query.data}
-              selectedDate={selection?.date ?? today}
-              onSelectDate={selectDate}
-            />
-          )}
-        </View>
+        )
       }
     >
       <QueryContent
@@ -113,6 +87,6 @@ export function TimelineScreen(): ReactElement {
           />
         )}
       </QueryContent>
-    </TabScreen>
+    </PeriodTabScreen>
   );
 }
