@@ -111,6 +111,14 @@ const MIN_MATCH_RATIO = 0.75;
 const MAX_MEAN_DRIFT_RATIO = 0.5;
 /** A run of this length is no coincidence, whatever its drift. */
 const LONG_RUN_LENGTH = 12;
+/** A short run fits by chance easily, so its total drift in days is limited to that of weekends and holidays. */
+const MAX_DRIFT_BY_SHORT_RUN_LENGTH: Partial<Record<number, number>> = {
+  2: 2,
+  3: 3,
+  4: 6,
+};
+/** Three payments a year apart are not a short run. */
+const MAX_SHORT_RUN_DAYS = 540;
 const MIN_WINDOW_PERIOD_COUNT = 6;
 const MIN_WINDOW_DAYS = 180;
 
@@ -202,14 +210,23 @@ function isRegular(fit: DateFit<Dated>, payments: readonly Dated[]): boolean {
   const first = matches[0]!;
   const last = matches.at(-1)!;
   const occurrenceCount = last.index - first.index + 1;
+  const spanDays = countDaysBetween(first.payment.date, last.payment.date);
   // A few trips to a shop line up by chance, so the payments before a short run count against it.
   const windowDays = Math.max(
-    countDaysBetween(first.payment.date, last.payment.date),
+    spanDays,
     MIN_WINDOW_PERIOD_COUNT * frequency.periodDays,
     MIN_WINDOW_DAYS,
   );
   const windowStart = addDays(last.payment.date, -windowDays);
   const recentCount = payments.filter(({ date }) => date >= windowStart).length;
+  const maxShortRunDrift = MAX_DRIFT_BY_SHORT_RUN_LENGTH[matches.length];
+  if (
+    maxShortRunDrift !== undefined &&
+    spanDays <= MAX_SHORT_RUN_DAYS &&
+    (recentCount > matches.length || sumDrift(fit) > maxShortRunDrift)
+  ) {
+    return false;
+  }
   return (
     matches.length >= occurrenceCount * MIN_MATCH_RATIO &&
     matches.length >= recentCount * MIN_MATCH_RATIO &&

@@ -108,6 +108,11 @@ describe('dates', () => {
     },
   );
 
+  it('finds a bill after three payments, one of them moved off a weekend', () => {
+    const history = buildHistory(['2026-10-21', '2026-11-23', '2026-12-21']);
+    expect(detect(history)).toMatchObject([{ nextDate: '2027-01-21' }]);
+  });
+
   it('reports a month with no payment as missed', () => {
     const history = buildHistory(
       MONTHLY_DATES.filter((date) => date !== '2026-08-05'),
@@ -137,6 +142,14 @@ describe('dates', () => {
   it.each([
     ['a subscription that stopped', MONTHLY_DATES.slice(0, -2)],
     ['two payments a month apart', MONTHLY_DATES.slice(-2)],
+    [
+      'three visits roughly a month apart',
+      ['2026-10-20', '2026-11-23', '2026-12-17'],
+    ],
+    [
+      'four visits of which three line up',
+      ['2026-10-20', '2026-11-20', '2026-12-20', '2026-12-29'],
+    ],
     ['a daily coffee', listDates('2026-10-01', 'day')],
   ])('does not suggest %s', (_, dates) => {
     expect(detect(buildHistory(dates))).toEqual([]);
