@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Coins from 'lucide-react-native/icons/coins';
-import Moon from 'lucide-react-native/icons/moon';
 import Shapes from 'lucide-react-native/icons/shapes';
-import Sun from 'lucide-react-native/icons/sun';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { type ReactElement, useState } from 'react';
 import { CurrencyPicker } from '../../components/currency-picker';
 import { ListRow } from '../../components/list-row';
@@ -14,12 +11,7 @@ import { useFormatter } from '../../components/use-formatter';
 import { LIMITS } from '../../lib/records';
 import { useCategoryIndexQuery } from '../../queries/category-index';
 import { useSettings, useUpdateSettings } from '../../stores/settings-store';
-
-const THEME_OPTIONS = [
-  { value: 'system', label: 'System', icon: SunMoon },
-  { value: 'light', label: 'Light', icon: Sun },
-  { value: 'dark', label: 'Dark', icon: Moon },
-] as const;
+import { ThemeRow } from './theme-row';
 
 export function PreferenceRows(): ReactElement {
   const { formatCount, formatNumber } = useFormatter();
@@ -70,13 +62,7 @@ export function PreferenceRows(): ReactElement {
           updateSettings({ reminderDefaultDays })
         }
       />
-      <OptionField
-        label="Theme"
-        leading={<SettingsBadge icon={Moon} color="blue" />}
-        options={THEME_OPTIONS}
-        value={settings.theme}
-        onChange={(theme) => updateSettings({ theme })}
-      />
+      <ThemeRow />
     </>
   );
 }
