@@ -43,9 +43,11 @@ afterEach(() =>
 );
 
 describe.each(Object.entries(WRITES))('%s', (_, write) => {
-  it.each([IO_ERROR, DISK_FULL_ERROR])(
-    'changes nothing when any statement fails with %s',
-    (error) => expectAtomicWrite({ seed: seedWriteTargets, write, error }),
+  it.each([
+    ['an I/O error', IO_ERROR],
+    ['a full disk', DISK_FULL_ERROR],
+  ])('changes nothing when any statement fails with %s', (_, error) =>
+    expectAtomicWrite({ seed: seedWriteTargets, write, error }),
   );
 
   it('reopens with all of it or none after a crash at any statement', async () => {

@@ -12,11 +12,12 @@ export async function openSyncDevice(
     isEnabled = true,
     localTime = `${TODAY}T08:00`,
     secureStorage = createFakeKeyValueStorage(),
+    sqlConnection = openNodeSqlConnection(),
   } = {},
 ) {
   const clock = createFakeClock(localTime);
   const sqlFaults = createSqlFaults();
-  const connection = injectSqlFaults(openNodeSqlConnection(), sqlFaults);
+  const connection = injectSqlFaults(sqlConnection, sqlFaults);
   const database = await openTestDatabase({ connection, clock });
   const syncStore = cloud.connectDevice();
   const setting = {

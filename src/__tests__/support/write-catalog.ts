@@ -1,4 +1,5 @@
 import { postAutopayPayments } from '../../db/autopay';
+import { restoreBackup } from '../../db/backup-restore';
 import {
   createCategory,
   deleteCategory,
@@ -31,6 +32,7 @@ import {
   getDefaultCategoryId,
   UNCATEGORIZED_ID,
 } from '../../lib/default-categories';
+import { createBackup } from './backups';
 import {
   addBill,
   addPlan,
@@ -61,6 +63,7 @@ export async function seedWriteTargets(database) {
     });
   }
   return {
+    backup: await createBackup(database),
     billId,
     skippedKey,
     archivedId,
@@ -156,5 +159,7 @@ export const WRITES = {
     ),
   'accepting a suggested bill': (database, { suggestion }) =>
     acceptScheduleSuggestion(database, suggestion, 1),
+  'restoring a backup': (database, { backup }) =>
+    restoreBackup(database, backup, TODAY),
   erasing: (database) => database.erase(),
 };
