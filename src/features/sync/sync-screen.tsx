@@ -1,9 +1,14 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/list-group';
 import { ListRow } from '../../components/list-row';
 import { Screen } from '../../components/screen';
+import { SettingsBadge } from '../../components/settings-badge';
 import { useFormatter } from '../../components/use-formatter';
 import { useSyncStatus } from '../../stores/sync-store';
+import { isSyncQuestion } from '../../sync/sync-status';
+import { BackUpRow } from '../backup/back-up-row';
 import { SyncStatusCard } from './sync-status-card';
 import { SyncSwitchRow } from './sync-switch-row';
 import { useLastSyncedText } from './use-last-synced-text';
@@ -16,14 +21,24 @@ export function SyncScreen(): ReactElement {
   return (
     <Screen title="iCloud sync">
       <SyncStatusCard />
+      {isEnabled && isSyncQuestion(problem) && (
+        <ListGroup>
+          <BackUpRow label="Back up first" />
+        </ListGroup>
+      )}
       <ListGroup footer="Bills, plans, payments and categories are stored, encrypted, in your private iCloud. Settings stay on each device. If two devices change the same item, the later change wins.">
         <SyncSwitchRow />
         {isEnabled && (
-          <ListRow label="Last synced" value={lastSyncedText ?? 'Not yet'} />
+          <ListRow
+            label="Last synced"
+            leading={<SettingsBadge icon={RefreshCw} color="teal" />}
+            value={lastSyncedText ?? 'Not yet'}
+          />
         )}
         {isEnabled && problem && pendingCount > 0 && (
           <ListRow
-            label="Waiting to upload"
+            label="To upload"
+            leading={<SettingsBadge icon={CloudUpload} color="teal" />}
             value={formatCount(pendingCount, 'item')}
           />
         )}

@@ -21,7 +21,7 @@ function SyncActions(): ReactElement {
     return <SyncQuestionActions question={problem} />;
   return (
     <Button
-      label="Sync now"
+      label={progress ? 'Syncing' : 'Sync now'}
       variant="secondary"
       icon={RefreshCw}
       isBusy={progress !== null}

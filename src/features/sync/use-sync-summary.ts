@@ -90,7 +90,9 @@ export function useSyncSummary(): SyncSummary {
     useSyncStatus();
 
   if (progress && progress.step !== 'connecting' && isEnabled) {
-    return summarizeTransfer(progress, formatter);
+    // A retry that has transferred nothing yet will probably fail again, so its problem stays on screen.
+    if (!problem || progress.recordCount > 0)
+      return summarizeTransfer(progress, formatter);
   }
   if (problem && (isEnabled || problem.reason === 'signedOut')) {
     return summarizeProblem(problem);

@@ -115,6 +115,16 @@ describe('the details', () => {
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   });
 
+  it('keeps showing a full quota during a retry', async () => {
+    syncStore.condition = 'quotaFull';
+    await launchApp('/settings/sync', true);
+    syncStore.push = () => new Promise(() => {});
+
+    await advanceTimers(SYNC_DELAYS_MS.firstRetry);
+
+    expect(screen.getByText('iCloud storage is full')).toBeOnTheScreen();
+  });
+
   it('counts the edits that wait for a connection', async () => {
     const app = await launchApp('/settings/sync', true);
     syncStore.condition = 'offline';
@@ -162,6 +172,12 @@ describe.each([
     await app.setAppStatus('active');
     // The toast's action.
     await press('Review');
+  });
+
+  it('offers a backup first', async () => {
+    await press(/^Back up first/);
+
+    expect(app.services.files.sharedFiles[0].text).toContain('"Gym"');
   });
 
   it('uploads after a confirmation', async () => {
