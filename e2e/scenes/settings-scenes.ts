@@ -1,7 +1,7 @@
+import type { Scene } from './scene';
 import { BACKUP_SCENES } from './settings-backup-scenes';
 import { IMPORT_SCENES } from './settings-import-scenes';
 import { SYNC_SCENES } from './settings-sync-scenes';
-import type { Scene } from './scene';
 
 const SUPPORT_STATES = [
   ['slow', 'Become a supporter', 'pending', 'Waiting for the App Store'],

@@ -15,11 +15,7 @@ const ROWS = [
     label: 'Skips and changes',
     icon: SkipForward,
   },
-  {
-    recordType: 'category',
-    label: 'All categories',
-    icon: Shapes,
-  },
+  { recordType: 'category', label: 'All categories', icon: Shapes },
 ] as const;
 
 type RecordCountRowsProps = {

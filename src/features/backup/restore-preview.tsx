@@ -42,6 +42,9 @@ export function RestorePreview({
       footer={<Button label="Restore this backup" onPress={confirmRestore} />}
     >
       <View style={styles.heading}>
+        <Text variant="caption" color="textSecondary">
+          Backed up
+        </Text>
         <Text variant="headline" role="heading">
           {formatDateTime(new Date(backup.createdAt))}
         </Text>

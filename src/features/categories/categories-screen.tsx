@@ -28,20 +28,24 @@ export function CategoriesScreen(): ReactElement {
     <FormScreen
       title="Categories"
       headerRight={
-        <Button
-          variant="text"
-          label={isReordering ? 'Done' : 'Reorder'}
-          onPress={() => setIsReordering(!isReordering)}
-        />
+        query.data && (
+          <Button
+            variant="text"
+            label={isReordering ? 'Done' : 'Reorder'}
+            onPress={() => setIsReordering(!isReordering)}
+          />
+        )
       }
       footer={
-        <Button
-          icon={Plus}
-          label="Add category"
-          onPress={() =>
-            router.push({ pathname: '/edit/category', params: { kind } })
-          }
-        />
+        query.data && (
+          <Button
+            icon={Plus}
+            label="Add category"
+            onPress={() =>
+              router.push({ pathname: '/edit/category', params: { kind } })
+            }
+          />
+        )
       }
     >
       <SegmentedControl

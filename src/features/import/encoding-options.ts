@@ -16,6 +16,8 @@ const LABEL_BY_ENCODING: Record<string, string> = {
   'euc-kr': 'Korean',
 };
 
+const REPLACEMENT_CHARACTER = '\ufffd';
+
 export const ENCODING_FOOTER = 'Choose the one that spells your words right.';
 
 export function formatSampleWords(
@@ -25,15 +27,20 @@ export function formatSampleWords(
   return decodeWords(sample, encoding).join(' · ');
 }
 
-/** The usual code pages and the current one, each with the file's words as it reads them. */
+/** The current code page and the usual ones that can read the file's words, each with its reading. */
 export function listEncodingOptions(
   { name, sample }: LegacyEncoding,
   maskNumbers: (text: string) => string,
 ): Option<string>[] {
   const encodings = new Set([...Object.keys(LABEL_BY_ENCODING), name]);
-  return [...encodings].map((encoding) => ({
-    value: encoding,
-    label: LABEL_BY_ENCODING[encoding] ?? encoding.toUpperCase(),
-    subtitle: maskNumbers(formatSampleWords(sample, encoding)),
-  }));
+  return [...encodings]
+    .map((encoding) => ({
+      value: encoding,
+      label: LABEL_BY_ENCODING[encoding] ?? encoding.toUpperCase(),
+      subtitle: maskNumbers(formatSampleWords(sample, encoding)),
+    }))
+    .filter(
+      ({ value, subtitle }) =>
+        value === name || !subtitle.includes(REPLACEMENT_CHARACTER),
+    );
 }

@@ -6,7 +6,7 @@ import { OptionPicker } from '../../components/option-picker';
 import { Text } from '../../components/text';
 import { useTheme } from '../../components/use-theme';
 import type { LegacyEncoding } from '../../lib/csv-import';
-import { accentColors, radii, spacing } from '../../theme';
+import { accentColors, spacing } from '../../theme';
 import {
   ENCODING_FOOTER,
   formatSampleWords,
@@ -36,8 +36,8 @@ export function EncodingQuestionCard({
       title="Is this spelled right?"
       message="The file doesn’t say which alphabet it uses, so check these words from it."
     >
-      <View style={[styles.words, { backgroundColor: colors.background }]}>
-        <Text variant="section" align="center">
+      <View style={[styles.words, { borderColor: colors.outline }]}>
+        <Text variant="section">
           {maskNumbers(formatSampleWords(guess.sample, guess.name))}
         </Text>
       </View>
@@ -65,5 +65,9 @@ export function EncodingQuestionCard({
 }
 
 const styles = StyleSheet.create({
-  words: { padding: spacing.lg, borderRadius: radii.row },
+  words: {
+    marginBottom: spacing.sm,
+    paddingLeft: spacing.md,
+    borderLeftWidth: 3,
+  },
 });

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/badge';
@@ -14,19 +13,13 @@ import type {
   PreviewOptions,
 } from '../../queries/import-preview';
 import { accentColors } from '../../theme';
-import { ColumnFields } from './column-fields';
 import { EncodingQuestionCard } from './encoding-question-card';
-import { FirstRows } from './first-rows';
-import { FormatFields } from './format-fields';
 import {
   countPlannedRecords,
   describePlannedRecords,
   SOURCE_LABELS,
 } from './import-labels';
-import { NoticeCard } from './notice-card';
-import { PlanNotes } from './plan-notes';
-import { PlanSummary } from './plan-summary';
-import { RowsFailureCard } from './rows-failure-card';
+import { PreviewDetails } from './preview-details';
 
 type ImportPreviewFormProps = {
   title: string;
@@ -94,35 +87,7 @@ export function ImportPreviewForm({
           onAnswer={(encoding) => onChangeOptions({ encoding })}
         />
       ) : (
-        <>
-          {importable && (
-            <PlanSummary label="Ready to import" plan={importable.plan} />
-          )}
-          {result.ok && !importable && (
-            <NoticeCard
-              icon={CircleCheck}
-              color={accentColors.green}
-              title="Nothing new to import"
-              message="You already have everything that can be imported from this file."
-            />
-          )}
-          {!result.ok && (
-            <RowsFailureCard failure={result} onAnswer={onChangeOptions} />
-          )}
-          <PlanNotes
-            plan={result.ok ? result.plan : undefined}
-            skippedRows={
-              'skippedRows' in result ? result.skippedRows : undefined
-            }
-          />
-          {importable && <FirstRows plan={importable.plan} />}
-          <ColumnFields
-            table={table}
-            mapping={options.mapping}
-            onChange={onChangeOptions}
-          />
-          <FormatFields preview={preview} onChange={onChangeOptions} />
-        </>
+        <PreviewDetails preview={preview} onChangeOptions={onChangeOptions} />
       )}
     </FormScreen>
   );

@@ -13,7 +13,7 @@ type NoticeCardProps = Explanation & {
   children?: ReactNode;
 };
 
-/** Takes the summary's place while there is nothing to import. */
+/** A question or a next step. `children` are its buttons. */
 export function NoticeCard({
   icon,
   color,

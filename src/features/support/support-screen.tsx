@@ -51,7 +51,7 @@ const NOTICE_BY_OUTCOME = {
     icon: Info,
     color: 'slate',
     label: 'Request declined',
-    subtitle: 'It was cancelled or not approved, so nothing changed.',
+    subtitle: 'It was canceled or not approved, so nothing changed.',
   },
   failed: {
     icon: CircleAlert,

@@ -8,7 +8,9 @@ const SPACE = 0x20;
 /** No code page uses a byte below this one inside a multi-byte character. */
 const MIN_WORD_BYTE = 0x30;
 const SEMICOLON = 0x3b;
-const MAX_WORD_BYTE_COUNT = 40;
+/** Above the length of any stored text, so that no character that matters is cut in half. */
+const MAX_WORD_BYTE_COUNT = 2000;
+const MAX_WORD_LENGTH = 30;
 const MAX_WORD_COUNT = 8;
 
 /** The words in which each non-ASCII byte value first occurs, separated by spaces. They show whether a code page is right. */
@@ -40,5 +42,9 @@ export function* collectNonAsciiWords(
 /** The first words of a `collectNonAsciiWords` result, as `encoding` reads them. */
 export function decodeWords(sample: Uint8Array, encoding: string): string[] {
   const text = new TextDecoder(encoding).decode(sample);
-  return text.trimEnd().split(' ').slice(0, MAX_WORD_COUNT);
+  return text
+    .trimEnd()
+    .split(' ')
+    .slice(0, MAX_WORD_COUNT)
+    .map((word) => [...word].slice(0, MAX_WORD_LENGTH).join(''));
 }

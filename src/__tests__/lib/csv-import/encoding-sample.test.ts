@@ -28,3 +28,9 @@ it('keeps a multi-byte character whole', () => {
   // The second byte of 表 is a backslash in ASCII.
   expect(readWords('9,\x95\x5c\x8e\x86,1', 'shift_jis')).toEqual(['表紙']);
 });
+
+it('shortens a long word between two characters', () => {
+  expect(readWords(`A${'\x95\x5c'.repeat(40)}`, 'shift_jis')).toEqual([
+    `A${'表'.repeat(29)}`,
+  ]);
+});
