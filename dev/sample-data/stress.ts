@@ -114,6 +114,7 @@ function buildSchedules(today: LocalDate, createId: () => string) {
       totalMinor: 38_666 * 60,
       occurrenceCount: 60,
       annualRateBasisPoints: 600,
+      principalMinor: 2_000_000,
     }),
   };
 }

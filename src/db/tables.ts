@@ -59,6 +59,7 @@ export const TABLES: {
       autopayStartDate: 'value',
       isAmountEstimated: 'boolean',
       annualRateBasisPoints: 'value',
+      principalMinor: 'value',
       updatedAt: 'value',
     },
   },

@@ -4,14 +4,19 @@ import {
 } from './default-categories';
 import type { Kind } from './records';
 
-/** A starting point for a monthly entry. */
-export type CommonEntry = { name: string; categoryId: string };
+/** A starting point for a repeating entry. */
+export type CommonEntry = {
+  name: string;
+  categoryId: string;
+  frequency: 'monthly' | 'biweekly';
+};
 
 function createCommonEntry(
   name: string,
   categoryKey: DefaultCategoryKey,
+  frequency: CommonEntry['frequency'] = 'monthly',
 ): CommonEntry {
-  return { name, categoryId: getDefaultCategoryId(categoryKey) };
+  return { name, categoryId: getDefaultCategoryId(categoryKey), frequency };
 }
 
 export const COMMON_ENTRIES: Record<Kind, readonly CommonEntry[]> = {
@@ -28,6 +33,7 @@ export const COMMON_ENTRIES: Record<Kind, readonly CommonEntry[]> = {
   ],
   income: [
     createCommonEntry('Salary', 'salary'),
+    createCommonEntry('Paycheck', 'salary', 'biweekly'),
     createCommonEntry('Pension', 'otherIncome'),
   ],
 };

@@ -68,6 +68,7 @@ const scheduleSchema = z
     autopayStartDate: dateSchema.nullable(),
     isAmountEstimated: z.boolean(),
     annualRateBasisPoints: z.int().nonnegative().nullable(),
+    principalMinor: z.int().positive().nullable(),
     updatedAt: timestampSchema,
   })
   .refine(

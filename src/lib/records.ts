@@ -85,6 +85,8 @@ export type Schedule = Term & {
   autopayStartDate: LocalDate | null;
   isAmountEstimated: boolean;
   annualRateBasisPoints: number | null;
+  /** The amount borrowed: the price minus the down payment. Null unless the plan was entered with a rate. */
+  principalMinor: number | null;
   updatedAt: Timestamp;
 };
 

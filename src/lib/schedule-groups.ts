@@ -1,24 +1,16 @@
 import { groupByKey } from './arrays';
 import type { CurrencyCode } from './currencies';
-import {
-  addDays,
-  addMonths,
-  compareDates,
-  type LocalDate,
-  MAX_DATE,
-} from './local-date';
+import { compareDates, type LocalDate, MAX_DATE } from './local-date';
 import type { Kind } from './records';
 import type { Ledger } from './schedules/ledger';
 import {
   type ScheduleSummary,
   summarizeSchedule,
 } from './schedules/schedule-summary';
-import { countSeriesDatesBefore } from './schedules/series';
-import { sumScheduledAmounts } from './schedules/unpaid-totals';
+import { getYearlyAmount, MONTHS_PER_YEAR } from './schedules/yearly-amount';
 import { type Money, sumByCurrency } from './totals';
 
 const GROUP_KEYS = ['bills', 'income', 'plans', 'paused', 'ended'] as const;
-const MONTHS_PER_YEAR = 12;
 
 export type ScheduleGroupKey = (typeof GROUP_KEYS)[number];
 
@@ -46,22 +38,6 @@ function compareSummaries(
     compareDates(left.next?.date ?? MAX_DATE, right.next?.date ?? MAX_DATE) ||
     left.ledger.schedule.name.localeCompare(right.ledger.schedule.name)
   );
-}
-
-/**
- * What the rule makes due in the 12 months from `today`. Payments, overrides and weekend shifts are
- * ignored, so a bill on a fixed day of the month always counts 12 times, also when paid early.
- */
-function getYearlyAmount(ledger: Ledger, today: LocalDate): Money {
-  const { series, schedule } = ledger;
-  // 29 February has no anniversary, so its year starts a day later.
-  const from = today.endsWith('-02-29') ? addDays(today, 1) : today;
-  const start = countSeriesDatesBefore(series, from);
-  const end = countSeriesDatesBefore(series, addMonths(from, MONTHS_PER_YEAR));
-  return {
-    currency: schedule.currency,
-    amountMinor: sumScheduledAmounts(ledger, [[start, end]]),
-  };
 }
 
 export function buildScheduleGroups(

@@ -1,12 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 import {
   enterAmountAndName,
-  getRow,
   readSchedules,
   selectDate,
 } from '../support/entry-editor';
 import { enterText, press } from '../support/interactions';
 import { renderApp } from '../support/render-app';
+import { getButton } from '../support/row-queries';
 import { readTransactions } from '../support/test-database';
 
 it('acceptance check 2: monthly rent from 31 January falls on the last day of February, then 31 March', async () => {
@@ -19,7 +19,7 @@ it('acceptance check 2: monthly rent from 31 January falls on the last day of Fe
 
   for (const day of ['Sun, Jan 31', 'Sun, Feb 28', 'Wed, Mar 31']) {
     expect(screen.getByText(new RegExp(day))).toBeOnTheScreen();
-    expect(getRow(/^Rent.*\$1,200\.00/)).toBeOnTheScreen();
+    expect(getButton(/^Rent.*\$1,200\.00/)).toBeOnTheScreen();
     await press('Next month');
   }
 });
@@ -41,7 +41,7 @@ describe('"Convert to installment plan"', () => {
     expect(screen).toHavePathname('/edit/plan');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Laptop');
     expect(screen.getByLabelText('Total amount')).toHaveDisplayValue('900');
-    expect(getRow('Category, Shopping › Electronics')).toBeOnTheScreen();
+    expect(getButton('Category, Shopping › Electronics')).toBeOnTheScreen();
   });
 
   it('carries punctuation in the name', async () => {

@@ -13,7 +13,7 @@ import {
   EMPTY_PAYMENT_SUMMARY,
 } from '../../lib/schedules/payment-summary';
 import { getScheduleProgress } from '../../lib/schedules/schedule-progress';
-import { sumUnpaidInRange } from '../../lib/schedules/unpaid-totals';
+import { sumUnpaidBefore } from '../../lib/schedules/unpaid-totals';
 import {
   addScenarioSchedule,
   runStep,
@@ -180,8 +180,11 @@ it("lists and totals a month as the schedule's full list does", () => {
       (item) =>
         isUnpaid(item) && item.date >= range.from && item.date <= range.to,
     );
+    const beforeStart = sumUnpaidBefore(after.ledger, range.from);
+    const throughEnd = sumUnpaidBefore(after.ledger, addDays(range.to, 1));
     expect({
-      ...sumUnpaidInRange(after.ledger, range),
+      count: throughEnd.count - beforeStart.count,
+      amountMinor: throughEnd.amountMinor - beforeStart.amountMinor,
       indexes: new Set(
         listUnpaidOccurrences(after.ledger, range, TODAY).map(
           (item) => item.index,

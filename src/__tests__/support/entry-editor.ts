@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { createFormatter } from '../../lib/formatting';
 import { createFakeLocale } from '../../../dev/locale.fake';
 import { enterText, press } from './interactions';
@@ -24,10 +23,6 @@ export async function selectDate(label, date, monthOffset = 0) {
 export async function selectOption(label, optionLabel) {
   await press(new RegExp(`^${label},`));
   await press(new RegExp(`^${optionLabel}`), 'radio');
-}
-
-export function getRow(name) {
-  return screen.getByRole('button', { name });
 }
 
 export async function readSchedules(database) {

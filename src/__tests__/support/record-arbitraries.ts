@@ -86,6 +86,7 @@ const schedule = fc
       autopayStartDate: nullable(date),
       isAmountEstimated: fc.boolean(),
       annualRateBasisPoints: nullable(fc.nat(10_000)),
+      principalMinor: nullable(fc.integer({ min: 1, max: 10_000_000 })),
     }),
   )
   .map(([typeFields, fields]) => ({ ...typeFields, ...fields }));

@@ -39,6 +39,7 @@ CREATE TABLE schedules (
   autopayStartDate TEXT,
   isAmountEstimated INTEGER NOT NULL,
   annualRateBasisPoints INTEGER,
+  principalMinor INTEGER,
   updatedAt TEXT NOT NULL
 );
 

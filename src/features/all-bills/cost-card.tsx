@@ -45,8 +45,8 @@ export function CostCard({
         </StatRow>
       </HeroCard>
       <GroupCaption>
-        Yearly is the next 12 months as scheduled, before any skips or one-time
-        changes. Monthly is a twelfth of it.
+        Averaged over the next 12 months as scheduled, before any skips or
+        one-time changes.
       </GroupCaption>
     </View>
   );

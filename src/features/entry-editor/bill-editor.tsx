@@ -12,6 +12,7 @@ import {
 import { reviseSchedule } from '../../lib/schedules/revision';
 import { useWrite } from '../../queries/use-write';
 import { useToday } from '../../stores/device-store';
+import { useEditorSubmit } from '../schedule-fields/use-editor-submit';
 import {
   AmountFields,
   EntryCategoryField,
@@ -24,7 +25,6 @@ import { LaterAmountNotice } from './later-amount-notice';
 import { RevisionFields } from './revision-fields';
 import { ScheduleOptionFields } from './schedule-option-fields';
 import { useEntryForm } from './use-entry-form';
-import { useEntrySubmit } from './use-entry-submit';
 
 /** The form keeps the values that it opened with. Its preview and its checks follow the stored bill. */
 export function BillEditor({
@@ -45,7 +45,7 @@ export function BillEditor({
       return result.ok ? null : getRevisionIssue(result.reason, entry);
     },
   });
-  const submission = useEntrySubmit(form, async (entry) => {
+  const submission = useEditorSubmit(form, async (entry) => {
     const revision = buildBillRevision(ledger, original, entry, today);
     if (isEmptyRevision(revision)) return { ok: true };
     return write(

@@ -8,12 +8,12 @@ import type { TransactionDetail } from '../../db/transactions';
 import { findNewEntryIssue } from '../../lib/forms/entry-drafts';
 import type { Transaction } from '../../lib/records';
 import { getScheduleRoute } from '../../lib/routes';
+import { useEditorSubmit } from '../schedule-fields/use-editor-submit';
 import { AmountFields } from './detail-fields';
 import { EntryFormScreen } from './entry-form-screen';
 import { NewEntryFields } from './new-entry-fields';
 import { useCreateEntry } from './use-create-entry';
 import { useEntryForm } from './use-entry-form';
-import { useEntrySubmit } from './use-entry-submit';
 import { useTransactionValues } from './use-transaction-values';
 
 const TITLE = 'Make it recurring';
@@ -27,7 +27,7 @@ function ConversionForm({
     initialValues: { ...useTransactionValues(transaction), repeat: 'month' },
     findIssue: findNewEntryIssue,
   });
-  const submission = useEntrySubmit(form, useCreateEntry(transaction.id));
+  const submission = useEditorSubmit(form, useCreateEntry(transaction.id));
 
   // The transaction becomes a payment of the bill, which fixes the kind and the currency.
   return (

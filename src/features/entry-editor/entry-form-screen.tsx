@@ -5,8 +5,8 @@ import { FormScreen } from '../../components/form-screen';
 import { SegmentedControl } from '../../components/segmented-control';
 import { UNCATEGORIZED_ID } from '../../lib/default-categories';
 import type { Kind } from '../../lib/records';
+import type { EditorSubmission } from '../schedule-fields/use-editor-submit';
 import type { EntryForm } from './use-entry-form';
-import type { EntrySubmission } from './use-entry-submit';
 
 const KIND_OPTIONS: { value: Kind; label: string }[] = [
   { value: 'expense', label: 'Expense' },
@@ -48,7 +48,7 @@ function KindControl({ form }: { form: EntryForm }): ReactElement {
 
 type EntryFormScreenProps = {
   form: EntryForm;
-  submission: EntrySubmission;
+  submission: EditorSubmission;
   /** Visible when the kind is locked; otherwise the kind's control replaces it. */
   title: string;
   isKindLocked?: boolean;

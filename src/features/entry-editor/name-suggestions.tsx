@@ -7,12 +7,14 @@ import { Chip, ChipRow } from '../../components/chip';
 import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import { COMMON_ENTRIES, type CommonEntry } from '../../lib/common-entries';
+import { createCadenceInput } from '../../lib/forms/cadence-input';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useEntrySuggestion } from '../../queries/entry-suggestion';
 import { spacing } from '../../theme';
 import { useEntryFormContext } from './use-entry-form';
 
 const AS_EDIT = { shouldDirty: true };
+const FREQUENCY_LABELS = { monthly: 'monthly', biweekly: 'every 2 weeks' };
 
 function SuggestionRow({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -27,13 +29,25 @@ function CommonEntryChips(): ReactElement {
   const kind = useWatch({ control, name: 'kind' });
   const { getCategory } = useCategoryIndex();
 
-  function applyCommonEntry({ name, categoryId }: CommonEntry): void {
+  function applyCommonEntry({
+    name,
+    categoryId,
+    frequency,
+  }: CommonEntry): void {
     setValue('name', name, AS_EDIT);
     if (!getValues('isCategoryChosen')) {
       setValue('categoryId', getCategory(categoryId).id, AS_EDIT);
       setValue('isCategoryChosen', true, AS_EDIT);
     }
-    if (getValues('repeat') === 'none') setValue('repeat', 'month', AS_EDIT);
+    const repeat = getValues('repeat');
+    // Monthly can be the route's preselection. Any other option was selected by hand.
+    if (repeat !== 'none' && repeat !== 'month') return;
+    if (frequency === 'biweekly') {
+      setValue('repeat', 'custom', AS_EDIT);
+      setValue('cadence', createCadenceInput('week', 2), AS_EDIT);
+    } else {
+      setValue('repeat', 'month', AS_EDIT);
+    }
   }
 
   return (
@@ -42,7 +56,7 @@ function CommonEntryChips(): ReactElement {
         <Chip
           key={entry.name}
           label={entry.name}
-          accessibilityLabel={`${entry.name}, monthly`}
+          accessibilityLabel={`${entry.name}, ${FREQUENCY_LABELS[entry.frequency]}`}
           icon={getCategoryIcon(getCategory(entry.categoryId).icon)}
           onPress={() => applyCommonEntry(entry)}
         />

@@ -4,6 +4,7 @@ import { createEntryValues } from '../../lib/forms/entry-form';
 import type { EntryEditorParameters } from '../../lib/routes';
 import { useToday } from '../../stores/device-store';
 import { useSettings } from '../../stores/settings-store';
+import { useEditorSubmit } from '../schedule-fields/use-editor-submit';
 import { ConvertToPlanButton } from './convert-to-plan-button';
 import { AmountFields } from './detail-fields';
 import { EntryFormScreen } from './entry-form-screen';
@@ -11,7 +12,6 @@ import { NameSuggestions } from './name-suggestions';
 import { NewEntryFields } from './new-entry-fields';
 import { useCreateEntry } from './use-create-entry';
 import { useEntryForm } from './use-entry-form';
-import { useEntrySubmit } from './use-entry-submit';
 
 export function NewEntryEditor({
   repeat,
@@ -27,7 +27,7 @@ export function NewEntryEditor({
     ),
     findIssue: findNewEntryIssue,
   });
-  const submission = useEntrySubmit(form, useCreateEntry());
+  const submission = useEditorSubmit(form, useCreateEntry());
 
   return (
     <EntryFormScreen form={form} submission={submission} title="New entry">

@@ -7,6 +7,7 @@ import {
 import { hasFields, pickChangedFields } from '../../lib/forms/changed-fields';
 import { pickTransactionFields } from '../../lib/forms/entry-drafts';
 import { useWrite } from '../../queries/use-write';
+import { useEditorSubmit } from '../schedule-fields/use-editor-submit';
 import {
   AmountFields,
   EntryCategoryField,
@@ -16,7 +17,6 @@ import {
 } from './detail-fields';
 import { EntryFormScreen } from './entry-form-screen';
 import { useEntryForm } from './use-entry-form';
-import { useEntrySubmit } from './use-entry-submit';
 import { useTransactionValues } from './use-transaction-values';
 
 export function TransactionEditor({
@@ -26,7 +26,7 @@ export function TransactionEditor({
   const { write } = useWrite();
   const [original] = useState(transaction);
   const form = useEntryForm({ initialValues: useTransactionValues(original) });
-  const submission = useEntrySubmit(form, async (entry) => {
+  const submission = useEditorSubmit(form, async (entry) => {
     const edit = pickChangedFields(original, pickTransactionFields(entry));
     if (!hasFields(edit)) return { ok: true };
     // An amount has no meaning without its currency, which another device may have changed.

@@ -14,7 +14,7 @@ import { useWrite } from '../../queries/use-write';
 import { useDatabase } from '../../stores/database-context';
 import { useToday } from '../../stores/device-store';
 import { useServices } from '../../stores/services-context';
-import type { SaveResult } from './use-entry-submit';
+import type { SaveResult } from '../schedule-fields/use-editor-submit';
 
 /** Saves a new entry as a transaction or a schedule. A schedule with past due dates leads on to Bulk Past Payments. */
 export function useCreateEntry(

@@ -37,7 +37,12 @@ export function useRevisionPreview({
   const { control } = useEntryFormContext();
   const { amount: amountText, ...values } = useWatch({
     control,
-    compute: (formValues: EntryFormValues) => formValues,
+    // The preview shows neither field, so typing in them must not re-render it.
+    compute: (formValues: EntryFormValues) => ({
+      ...formValues,
+      name: original.name,
+      note: original.note,
+    }),
   });
 
   const amount = parseAmount(amountText, { ...values, decimalSeparator });

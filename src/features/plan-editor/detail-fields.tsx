@@ -24,7 +24,7 @@ export function PlanNameField(): ReactElement {
   );
 }
 
-export function PlanCategoryField({ kind }: { kind: Kind }): ReactElement {
+function PlanCategoryField({ kind }: { kind: Kind }): ReactElement {
   const { value, onChange } = usePlanField('details.categoryId');
   return <CategoryField kind={kind} categoryId={value} onChange={onChange} />;
 }
@@ -49,6 +49,7 @@ export function PlanOptions({ kind }: { kind: Kind }): ReactElement {
   const autopay = usePlanField('details.isAutopayOn');
   return (
     <ListGroup>
+      <PlanCategoryField kind={kind} />
       <ReminderFields
         value={reminder.value}
         onChange={reminder.onChange}

@@ -3,7 +3,6 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '../../components/button';
 import { FormScreen } from '../../components/form-screen';
 import { ListGroup } from '../../components/list-group';
-import { useDiscardGuard } from '../../components/use-discard-guard';
 import { updateSchedule } from '../../db/schedules';
 import { pickChangedFields } from '../../lib/forms/changed-fields';
 import {
@@ -20,7 +19,11 @@ import { getDefaultEffectiveDate } from '../../lib/schedules/revision';
 import { useWrite } from '../../queries/use-write';
 import { useToday } from '../../stores/device-store';
 import { AppliesFromField } from '../schedule-fields/applies-from-field';
-import { PlanCategoryField, PlanNameField, PlanOptions } from './detail-fields';
+import {
+  type SaveResult,
+  useEditorSubmit,
+} from '../schedule-fields/use-editor-submit';
+import { PlanNameField, PlanOptions } from './detail-fields';
 import { IntervalField } from './interval-field';
 import { PlanPreview, PreviewHint } from './plan-preview';
 import {
@@ -64,12 +67,12 @@ export function EditPlanForm(props: SavedPlan): ReactElement {
     initialInput,
     createSchema,
   );
-  const { write, isPending } = useWrite();
-  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
+  const { write } = useWrite();
+  const { submit, isBusy } = useEditorSubmit(form, saveEdit);
   const changedTerms = pickChangedFields(initialInput.terms, termsInput);
   const changesDates = 'date' in changedTerms || 'cadence' in changedTerms;
 
-  async function saveEdit(output: PlanOutput<PlanEdit>): Promise<void> {
+  function saveEdit(output: PlanOutput<PlanEdit>): Promise<SaveResult> {
     const { today } = context;
     const revision = addChangedDetails(
       output.terms.revision,
@@ -77,11 +80,10 @@ export function EditPlanForm(props: SavedPlan): ReactElement {
       output.details,
       today,
     );
-    const result = await write(
+    return write(
       (database) => updateSchedule(database, schedule.id, revision, today),
       { successMessage: `${output.details.name} updated` },
     );
-    if (result.ok) leaveScreen();
   }
 
   const termsContent = (
@@ -102,7 +104,6 @@ export function EditPlanForm(props: SavedPlan): ReactElement {
         <DueDateField label="Next due date" />
         <IntervalField startDate={termsInput.date} />
         {changesDates && <EffectiveDateField ledger={ledger} />}
-        <PlanCategoryField kind={schedule.kind} />
       </ListGroup>
       {terms ? (
         <PlanPreview ledger={terms.ledger} payments={payments} />
@@ -116,20 +117,13 @@ export function EditPlanForm(props: SavedPlan): ReactElement {
     <FormProvider {...form}>
       <FormScreen
         title="Edit plan"
-        footer={
-          <Button
-            label="Save plan"
-            isBusy={isPending}
-            onPress={form.handleSubmit(saveEdit)}
-          />
-        }
+        footer={<Button label="Save plan" isBusy={isBusy} onPress={submit} />}
       >
         {canChangeTerms(ledger) ? (
           termsContent
         ) : (
           <ListGroup footer="The total and the dates can’t change while a plan is paid off or archived.">
             <PlanNameField />
-            <PlanCategoryField kind={schedule.kind} />
           </ListGroup>
         )}
         <PlanOptions kind={schedule.kind} />

@@ -7,13 +7,15 @@ import { SegmentedControl } from '../../components/segmented-control';
 import { createNewPlanSchema } from '../../lib/forms/new-plan';
 import {
   createPlanInput,
+  getInitialCategoryId,
   type PlanAmountMode,
   type PlanPrefill,
 } from '../../lib/forms/plan-input';
 import { addDays, addMonths } from '../../lib/local-date';
 import { useToday } from '../../stores/device-store';
 import { useSettings } from '../../stores/settings-store';
-import { PlanCategoryField, PlanNameField, PlanOptions } from './detail-fields';
+import { useEditorSubmit } from '../schedule-fields/use-editor-submit';
+import { PlanNameField, PlanOptions } from './detail-fields';
 import { IntervalField } from './interval-field';
 import { AnnualRateField, DownPaymentField } from './loan-fields';
 import { PlanPreview, PreviewHint } from './plan-preview';
@@ -44,16 +46,20 @@ export function NewPlanForm({
     initialInput,
     createNewPlanSchema,
   );
-  const { savePlan, isPending } = useSaveNewPlan(
-    origin,
-    form.formState.isDirty,
-  );
+  const { submit, isBusy } = useEditorSubmit(form, useSaveNewPlan(origin));
   const { amountMode, currency } = termsInput;
   const { kind } = initialInput.details;
   const isLoan = amountMode !== 'total';
 
   function setAmountMode(mode: PlanAmountMode): void {
     form.setValue('terms.amountMode', mode);
+    const isCategoryChosen =
+      prefill.categoryId !== undefined ||
+      form.getValues('details.categoryId') !==
+        getInitialCategoryId(kind, amountMode);
+    if (!isCategoryChosen) {
+      form.setValue('details.categoryId', getInitialCategoryId(kind, mode));
+    }
   }
 
   // An amount that came from an entry is what the purchase cost, not one payment.
@@ -76,13 +82,7 @@ export function NewPlanForm({
       <FormScreen
         title={isLoan ? 'Loan' : 'Installment plan'}
         headerRight={loanButton}
-        footer={
-          <Button
-            label="Save plan"
-            isBusy={isPending}
-            onPress={form.handleSubmit(savePlan)}
-          />
-        }
+        footer={<Button label="Save plan" isBusy={isBusy} onPress={submit} />}
       >
         {isLoan && (
           <SegmentedControl
@@ -109,7 +109,6 @@ export function NewPlanForm({
           />
           <IntervalField startDate={termsInput.date} />
           {isLoan && <DownPaymentField currency={currency} />}
-          <PlanCategoryField kind={kind} />
         </ListGroup>
         {terms ? (
           <PlanPreview

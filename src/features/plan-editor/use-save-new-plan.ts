@@ -1,6 +1,5 @@
 import { router, useNavigation } from 'expo-router';
 import { closeScreen } from '../../components/close-screen';
-import { useDiscardGuard } from '../../components/use-discard-guard';
 import type { Database } from '../../db/database';
 import { createSchedule } from '../../db/schedule-creation';
 import type { NewPlan } from '../../lib/forms/new-plan';
@@ -14,17 +13,13 @@ import {
 import { sumUnpaidBefore } from '../../lib/schedules/unpaid-totals';
 import { useWrite } from '../../queries/use-write';
 import { useToday } from '../../stores/device-store';
+import type { SaveResult } from '../schedule-fields/use-editor-submit';
 import type { PlanOutput } from './use-plan-form';
 
 export type PlanOrigin = Pick<
   PlanEditorParameters,
   'draftId' | 'convertedTransactionId'
 >;
-
-type SaveNewPlan = {
-  savePlan: (output: PlanOutput<NewPlan>) => Promise<void>;
-  isPending: boolean;
-};
 
 /** A link must not overwrite a schedule by naming its id. */
 async function selectPlanId(
@@ -36,14 +31,13 @@ async function selectPlanId(
   return ledger ? database.createId() : draftId;
 }
 
-export function useSaveNewPlan(
-  { draftId, convertedTransactionId }: PlanOrigin,
-  isDirty: boolean,
-): SaveNewPlan {
+export function useSaveNewPlan({
+  draftId,
+  convertedTransactionId,
+}: PlanOrigin): (output: PlanOutput<NewPlan>) => Promise<SaveResult> {
   const today = useToday();
   const navigation = useNavigation();
-  const { write, isPending } = useWrite();
-  const { leaveScreen } = useDiscardGuard(isDirty);
+  const { write } = useWrite();
 
   function isOverTransactionScreen(transactionId: string): boolean {
     const previousRoute = navigation.getState()?.routes.at(-2);
@@ -64,10 +58,7 @@ export function useSaveNewPlan(
     }
   }
 
-  async function savePlan({
-    terms,
-    details,
-  }: PlanOutput<NewPlan>): Promise<void> {
+  return async function savePlan({ terms, details }) {
     const { ledger, paidCount, downPayment } = terms;
     const options = { today, paidCount, downPayment, convertedTransactionId };
     const result = await write(
@@ -79,11 +70,12 @@ export function useSaveNewPlan(
       },
       { successMessage: `${details.name} added` },
     );
-    if (!result.ok) return;
+    if (!result.ok) return result;
 
     const hasPastDates = sumUnpaidBefore(ledger, today).count > 0;
-    leaveScreen(() => showSavedPlan(result.value, hasPastDates));
-  }
-
-  return { savePlan, isPending };
+    return {
+      ok: true,
+      navigate: () => showSavedPlan(result.value, hasPastDates),
+    };
+  };
 }

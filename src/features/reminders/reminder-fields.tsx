@@ -1,14 +1,12 @@
-import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/list-row';
 import { type Option, OptionField } from '../../components/option-picker';
-import { SwitchRow } from '../../components/switch';
 import { useFormatter } from '../../components/use-formatter';
 import { LIMITS, type Schedule } from '../../lib/records';
 import { useServices } from '../../stores/services-context';
+import { ReminderRow } from './reminder-row';
 import { useNotificationPermission } from './use-notification-permission';
 
 const ADVANCE_NOTICE_DAYS = [14, 30];
@@ -42,13 +40,20 @@ export function ReminderFields({
 
   return (
     <>
-      <SwitchRow
-        icon={Bell}
-        label="Reminder"
+      <ReminderRow
         isOn={value.reminderEnabled}
-        onChange={(reminderEnabled) => {
+        onToggle={(reminderEnabled) => {
           onChange({ ...value, reminderEnabled });
           if (reminderEnabled) void requestPermission();
+        }}
+        days={{
+          options: Array.from(
+            { length: LIMITS.reminderDaysBefore + 1 },
+            (_, dayCount) => createDaysOption(dayCount),
+          ),
+          value: value.reminderDaysBefore,
+          onChange: (reminderDaysBefore) =>
+            onChange({ ...value, reminderDaysBefore }),
         }}
       />
       {value.reminderEnabled && (
@@ -70,19 +75,6 @@ export function ReminderFields({
               onPress={() => void requestPermission()}
             />
           )}
-          <OptionField
-            icon={Clock}
-            label="Remind me"
-            options={Array.from(
-              { length: LIMITS.reminderDaysBefore + 1 },
-              (_, dayCount) => createDaysOption(dayCount),
-            )}
-            value={value.reminderDaysBefore}
-            onChange={(reminderDaysBefore) =>
-              onChange({ ...value, reminderDaysBefore })
-            }
-            footer="Reminders arrive at 9 in the morning."
-          />
           {offersAdvanceNotice && (
             <OptionField<number | null>
               icon={CalendarClock}

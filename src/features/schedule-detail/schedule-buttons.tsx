@@ -13,7 +13,7 @@ import {
 import { useToday } from '../../stores/device-store';
 import { spacing } from '../../theme';
 import { LABELS_BY_KIND } from '../entries/entry-labels';
-import { getPayoffRoute } from './routes';
+import { getPayoffRoute, getScheduleEditorRoute } from './routes';
 import { useScheduleActions } from './use-schedule-actions';
 
 export function ScheduleButtons({
@@ -64,12 +64,19 @@ export function ScheduleButtons({
           onPress={actions.resumePayments}
         />
       )}
-      {schedule.type === 'installment' && (
+      {schedule.type === 'installment' ? (
         <Button
           variant="secondary"
           label="Pay off"
           style={styles.secondaryButton}
           onPress={() => router.navigate(getPayoffRoute(scheduleId))}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label="Edit"
+          style={styles.secondaryButton}
+          onPress={() => router.navigate(getScheduleEditorRoute(schedule))}
         />
       )}
     </View>

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Percent from 'lucide-react-native/icons/percent';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -15,19 +16,16 @@ import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import { describeTerm, isOneOff } from '../../lib/schedules/descriptions';
 import type { Ledger } from '../../lib/schedules/ledger';
-import {
-  estimateTotalInterest,
-  formatAnnualRate,
-} from '../../lib/schedules/loans';
+import { formatAnnualRate, getTotalInterest } from '../../lib/schedules/loans';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useLocale } from '../../stores/device-store';
 
 function LoanRows({ ledger }: { ledger: Ledger }): ReactElement {
   const { decimalSeparator } = useLocale();
   const formatAmount = useFormatAmount();
-  const { currency, annualRateBasisPoints } = ledger.schedule;
+  const { currency, annualRateBasisPoints, principalMinor } = ledger.schedule;
   const { downPaymentMinor } = ledger.payments;
-  const interestMinor = estimateTotalInterest(ledger.schedule);
+  const interestMinor = getTotalInterest(ledger.schedule);
 
   return (
     <>
@@ -36,6 +34,13 @@ function LoanRows({ ledger }: { ledger: Ledger }): ReactElement {
           icon={HandCoins}
           label="Down payment"
           value={formatAmount(downPaymentMinor, currency)}
+        />
+      )}
+      {principalMinor !== null && (
+        <ListRow
+          icon={Landmark}
+          label="Borrowed"
+          value={formatAmount(principalMinor, currency)}
         />
       )}
       {annualRateBasisPoints !== null && (
@@ -49,10 +54,7 @@ function LoanRows({ ledger }: { ledger: Ledger }): ReactElement {
         <ListRow
           icon={TrendingUp}
           label="Total interest"
-          value={formatAmount(interestMinor, currency, {
-            isEstimate: true,
-            precision: 'whole',
-          })}
+          value={formatAmount(interestMinor, currency)}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import { HeroCard, HeroPill } from '../../components/hero-card';
 import { ProgressBar } from '../../components/progress-bar';
 import { Stat, StatRow } from '../../components/stat';
 import { useFormatter } from '../../components/use-formatter';
-import { addDays, addMonths, MIN_DATE } from '../../lib/local-date';
+import { MIN_DATE } from '../../lib/local-date';
 import { describeTerm, isOneOff } from '../../lib/schedules/descriptions';
 import type { Ledger } from '../../lib/schedules/ledger';
 import { findPendingPause } from '../../lib/schedules/pauses';
@@ -19,10 +19,8 @@ import {
   type ScheduleProgress,
 } from '../../lib/schedules/schedule-progress';
 import { getTermAt } from '../../lib/schedules/terms';
-import {
-  sumUnpaidInRange,
-  type UnpaidTotal,
-} from '../../lib/schedules/unpaid-totals';
+import type { UnpaidTotal } from '../../lib/schedules/unpaid-totals';
+import { getYearlyAmount } from '../../lib/schedules/yearly-amount';
 import { useToday } from '../../stores/device-store';
 import { LABELS_BY_KIND } from '../entries/entry-labels';
 
@@ -106,7 +104,6 @@ function OpenEndedHero({ ledger }: HeroProps): ReactElement {
   if (!next) return <PaidHero ledger={ledger} />;
 
   const { schedule, payments } = ledger;
-  const nextYear = { from: today, to: addDays(addMonths(today, 12), -1) };
   const verb = LABELS_BY_KIND[schedule.kind].unpaid.toLowerCase();
   const day = next.date === today ? 'today' : formatDate(next.date, today);
   return (
@@ -125,10 +122,13 @@ function OpenEndedHero({ ledger }: HeroProps): ReactElement {
         <Stat isOnHero label={`${getPaidLabel(ledger)} so far`}>
           <HeroAmount ledger={ledger} amountMinor={payments.paidMinor} />
         </Stat>
-        <Stat isOnHero label="Next 12 months">
+        <Stat
+          isOnHero
+          label={schedule.kind === 'income' ? 'Yearly income' : 'Yearly cost'}
+        >
           <HeroAmount
             ledger={ledger}
-            amountMinor={sumUnpaidInRange(ledger, nextYear).amountMinor}
+            amountMinor={getYearlyAmount(ledger, today).amountMinor}
             isPlanned
           />
         </Stat>

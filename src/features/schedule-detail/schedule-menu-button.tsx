@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/icon-button';
-import { getEntryEditorRoute, getPlanEditorRoute } from '../../lib/routes';
 import { isOneOff } from '../../lib/schedules/descriptions';
 import type { Ledger } from '../../lib/schedules/ledger';
 import { findPendingPause } from '../../lib/schedules/pauses';
@@ -10,7 +9,7 @@ import { getScheduleStatus } from '../../lib/schedules/schedule-progress';
 import type { ActionSheetOption } from '../../services/dialogs';
 import { useToday } from '../../stores/device-store';
 import { useServices } from '../../stores/services-context';
-import { getPauseRoute } from './routes';
+import { getPauseRoute, getScheduleEditorRoute } from './routes';
 import { useScheduleActions } from './use-schedule-actions';
 
 type MenuOption = ActionSheetOption<() => unknown>;
@@ -26,14 +25,6 @@ export function ScheduleMenuButton({
   const { schedule } = ledger;
   const status = getScheduleStatus(ledger, today);
 
-  function openEditor(): void {
-    const getRoute =
-      schedule.type === 'installment'
-        ? getPlanEditorRoute
-        : getEntryEditorRoute;
-    router.push(getRoute({ scheduleId: schedule.id }));
-  }
-
   function listPauseOptions(): MenuOption[] {
     if (status === 'archived' || status === 'completed') return [];
     if (findPendingPause(schedule, today)) {
@@ -48,7 +39,10 @@ export function ScheduleMenuButton({
 
   async function showMenu(): Promise<void> {
     const options: MenuOption[] = [
-      { label: 'Edit', value: openEditor },
+      {
+        label: 'Edit',
+        value: () => router.push(getScheduleEditorRoute(schedule)),
+      },
       ...listPauseOptions(),
       status === 'archived'
         ? { label: 'Unarchive', value: actions.unarchivePayments }

@@ -170,6 +170,9 @@ export function createNewPlanSchema(
           totalMinor,
           occurrenceCount: paymentCount,
           annualRateBasisPoints: fields.annualRateText,
+          principalMinor: fields.annualRateText
+            ? totalMinor - interestMinor
+            : null,
         }),
       );
       if (ledger.series.length < paymentCount) {

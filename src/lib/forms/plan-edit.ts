@@ -114,7 +114,10 @@ export function createPlanEditSchema(
   return fieldsSchema.transform((fields, context) => {
     const { amountText: totalMinor, paymentCount } = fields;
     const revision: ScheduleRevision = {};
-    if (currency !== schedule.currency) revision.details = { currency };
+    if (currency !== schedule.currency) {
+      // The principal is in the previous currency's minor unit.
+      revision.details = { currency, principalMinor: null };
+    }
     if (
       currency !== schedule.currency ||
       totalMinor !== schedule.totalMinor ||

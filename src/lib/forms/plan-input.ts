@@ -77,10 +77,12 @@ export type PlanPrefill = Partial<
     Pick<PlanDetails, 'name' | 'kind' | 'categoryId' | 'note'>
 >;
 
-function getInitialCategoryId(kind: Kind): string {
-  return kind === 'expense'
-    ? getDefaultCategoryId('shopping')
-    : UNCATEGORIZED_ID;
+export function getInitialCategoryId(
+  kind: Kind,
+  amountMode: PlanAmountMode,
+): string {
+  if (kind === 'income') return UNCATEGORIZED_ID;
+  return getDefaultCategoryId(amountMode === 'total' ? 'shopping' : 'loans');
 }
 
 export function createPlanTermsInput(
@@ -110,7 +112,7 @@ export function createPlanInput(
     date = today,
     name = '',
     kind = 'expense',
-    categoryId = getInitialCategoryId(kind),
+    categoryId = getInitialCategoryId(kind, 'total'),
     note = '',
   } = prefill;
   const reminder = {

@@ -53,6 +53,7 @@ export function buildBillDraft(fields: BillFields): Draft<Schedule> {
     autopayStartDate: null,
     isAmountEstimated: false,
     annualRateBasisPoints: null,
+    principalMinor: null,
     ...fields,
   };
 }

@@ -47,19 +47,13 @@ export function calculateLoan(terms: LoanTerms): LoanAmounts {
   return { totalMinor, interestMinor: totalMinor - principalMinor };
 }
 
-/** The principal is not stored, so this discounts the payments. Null when the schedule has no rate. */
-export function estimateTotalInterest(schedule: Schedule): number | null {
-  const { annualRateBasisPoints, installmentAmountsMinor } = schedule;
-  if (!annualRateBasisPoints || !installmentAmountsMinor) return null;
-
-  const rate = getPeriodicRate(annualRateBasisPoints, schedule);
-  return Math.round(
-    installmentAmountsMinor.reduce(
-      (interestMinor, amountMinor, index) =>
-        interestMinor + amountMinor * (1 - (1 + rate) ** -(index + 1)),
-      0,
-    ),
-  );
+/** What the scheduled payments add to the principal. Null without a principal, or when they add nothing. */
+export function getTotalInterest({
+  totalMinor,
+  principalMinor,
+}: Schedule): number | null {
+  if (totalMinor === null || principalMinor === null) return null;
+  return totalMinor > principalMinor ? totalMinor - principalMinor : null;
 }
 
 /** "6%", "4.25%". */

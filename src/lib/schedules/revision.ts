@@ -45,7 +45,7 @@ export type ScheduleRevision = {
       | 'advanceNoticeDays'
       | 'autopayStartDate'
       | 'isAmountEstimated'
-      | 'annualRateBasisPoints'
+      | 'principalMinor'
     >
   >;
   terms?: TermChange;

@@ -1,5 +1,5 @@
 import { sumNumbers } from '../arrays';
-import { addDays, type DateRange, type LocalDate } from '../local-date';
+import { addDays, type LocalDate } from '../local-date';
 import {
   clipRanges,
   countIndexes,
@@ -82,17 +82,4 @@ export function sumUnpaidBefore(ledger: Ledger, date: LocalDate): UnpaidTotal {
     }
   }
   return { count, amountMinor };
-}
-
-/** The unpaid occurrences shown within `range`. Unlike a listing, it runs past the five-year projection. */
-export function sumUnpaidInRange(
-  ledger: Ledger,
-  range: DateRange,
-): UnpaidTotal {
-  const throughEnd = sumUnpaidBefore(ledger, addDays(range.to, 1));
-  const beforeStart = sumUnpaidBefore(ledger, range.from);
-  return {
-    count: throughEnd.count - beforeStart.count,
-    amountMinor: throughEnd.amountMinor - beforeStart.amountMinor,
-  };
 }

@@ -2,13 +2,13 @@ import { screen } from 'expo-router/testing-library';
 import { overrideOccurrence } from '../../../db/occurrences';
 import { pauseSchedule, updateSchedule } from '../../../db/schedules';
 import {
-  getRow,
   readSchedules,
   selectDate,
   selectOption,
 } from '../../support/entry-editor';
 import { enterText, press, runAndFlush } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
+import { getButton } from '../../support/row-queries';
 import {
   addBill,
   readTransactions,
@@ -313,7 +313,7 @@ describe('a one-off', () => {
   it('offers only its details once it is paid', async () => {
     await openBill(oneOff, { paidCount: 1 });
 
-    expect(getRow(/^Category/)).toBeOnTheScreen();
+    expect(getButton(/^Category/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Amount')).toBeNull();
   });
 });

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { getDefaultCategoryId } from '../../../lib/default-categories';
-import { getRow, readSchedules } from '../../support/entry-editor';
+import { readSchedules } from '../../support/entry-editor';
 import { enterText, press } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
+import { getButton } from '../../support/row-queries';
 import { addTransaction } from '../../support/test-database';
 
 function openEditor(settings) {
@@ -38,7 +39,7 @@ it('takes the category of an earlier entry with the same name', async () => {
   await openEditor();
   await enterText('Name', 'cafe nero');
 
-  expect(getRow('Category, Food › Eating out')).toBeOnTheScreen();
+  expect(getButton('Category, Food › Eating out')).toBeOnTheScreen();
 });
 
 it('drops the suggested category when the name no longer matches', async () => {
@@ -46,7 +47,7 @@ it('drops the suggested category when the name no longer matches', async () => {
   await enterText('Name', 'Café Nero');
   await enterText('Name', 'Café Nero gift card');
 
-  expect(getRow('Category, Uncategorized')).toBeOnTheScreen();
+  expect(getButton('Category, Uncategorized')).toBeOnTheScreen();
 });
 
 it('keeps a category that the person chose', async () => {
@@ -55,7 +56,7 @@ it('keeps a category that the person chose', async () => {
   await press(/^Leisure/, 'radio');
   await enterText('Name', 'Café Nero');
 
-  expect(getRow('Category, Leisure')).toBeOnTheScreen();
+  expect(getButton('Category, Leisure')).toBeOnTheScreen();
 });
 
 it('fills in the last amount on request', async () => {
@@ -87,5 +88,17 @@ it('clears an expense category when the entry becomes income', async () => {
   await press('Rent, monthly');
   await press('Income', 'radio');
 
-  expect(getRow('Category, Uncategorized')).toBeOnTheScreen();
+  expect(getButton('Category, Uncategorized')).toBeOnTheScreen();
+});
+
+it('starts a paycheck that repeats every 2 weeks', async () => {
+  const app = await openEditor();
+  await press('Income', 'radio');
+  await enterText('Amount', '2000');
+  await press('Paycheck, every 2 weeks');
+  await press('Save');
+
+  expect(await readSchedules(app.database)).toMatchObject([
+    { kind: 'income', intervalUnit: 'week', intervalCount: 2 },
+  ]);
 });

@@ -2,7 +2,6 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { DISK_FULL_ERROR } from '../../../../dev/sql-faults';
 import {
   enterAmountAndName,
-  getRow,
   readSchedules,
   selectDate,
   selectOption,
@@ -14,6 +13,7 @@ import {
   runAndFlush,
 } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
+import { getButton } from '../../support/row-queries';
 import {
   addTransaction,
   readTransactions,
@@ -190,7 +190,7 @@ describe('a repeating bill', () => {
     await enterAmountAndName('96', 'Power');
     await press('Save');
 
-    expect(getRow('Add 6 payments')).toBeOnTheScreen();
+    expect(getButton('Add 6 payments')).toBeOnTheScreen();
   });
 });
 
@@ -250,7 +250,7 @@ describe('invalid input', () => {
   it('ignores a malformed date in the link', async () => {
     await openEditor('?date=2027-02-30');
 
-    expect(getRow('Date, Today')).toBeOnTheScreen();
+    expect(getButton('Date, Today')).toBeOnTheScreen();
   });
 });
 
@@ -272,7 +272,7 @@ describe('the draft', () => {
   it('is saved once by a double tap, and removed by Undo', async () => {
     const app = await openEditor();
     await enterAmountAndName('12', 'Lunch');
-    const saveButton = getRow('Save');
+    const saveButton = getButton('Save');
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
     await flushUpdates();

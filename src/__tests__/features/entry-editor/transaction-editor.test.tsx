@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { deleteTransaction, updateTransaction } from '../../../db/transactions';
-import { getRow, readSchedules, selectDate } from '../../support/entry-editor';
+import { readSchedules, selectDate } from '../../support/entry-editor';
 import { enterText, press, runAndFlush } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
+import { getButton } from '../../support/row-queries';
 import {
   addBill,
   addTransaction,
@@ -94,7 +95,7 @@ describe('making a transaction recurring', () => {
     );
     await press('Save');
 
-    expect(getRow('Add 3 payments')).toBeOnTheScreen();
+    expect(getButton('Add 3 payments')).toBeOnTheScreen();
   });
 
   it('offers no past payments when the transaction is the only one', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { DISK_FULL_ERROR } from '../../../../dev/sql-faults';
+import { getDefaultCategoryId } from '../../../lib/default-categories';
 import { getPlanEditorRoute, getTransactionRoute } from '../../../lib/routes';
 import { enterText, press, runAndFlush } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
@@ -207,6 +208,7 @@ describe('a loan', () => {
     expect(await readOnlyPlan(app)).toMatchObject({
       totalMinor: 2_319_960,
       annualRateBasisPoints: 600,
+      principalMinor: 2_000_000,
     });
     expect(await readTransactions(app.database)).toMatchObject([
       { role: 'downPayment', amountMinor: 200_000 },
@@ -255,4 +257,18 @@ describe('converting a saved transaction', () => {
 
     expect(screen.getByText('Nothing to convert')).toBeVisible();
   });
+});
+
+it.each([
+  ['the loan category by default', HEADPHONES, 'Category, Loans and cards'],
+  [
+    'the category that it was opened with',
+    { ...HEADPHONES, categoryId: getDefaultCategoryId('shopping') },
+    'Category, Shopping',
+  ],
+])('gives a loan %s', async (_, parameters, expectedLabel) => {
+  await openEditor(parameters);
+  await press('Loan');
+
+  expect(screen.getByLabelText(expectedLabel)).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { updateSchedule } from '../../../db/schedules';
 import { getScheduleRoute } from '../../../lib/routes';
 import { press } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
+import { getButton } from '../../support/row-queries';
 import { renderScheduleRoute } from '../../support/render-schedule';
 import {
   addBill,
@@ -30,10 +31,6 @@ function addLaptop(database) {
   return addPlan(database, LAPTOP, { paidCount: 3 });
 }
 
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
 it('shows what is paid and remaining of a plan', async () => {
   await openDetail(addLaptop);
 
@@ -42,7 +39,7 @@ it('shows what is paid and remaining of a plan', async () => {
   }
 });
 
-it('shows the next 12 months of an open-ended bill, without what is overdue', async () => {
+it('shows the yearly cost of an open-ended bill, without what is overdue', async () => {
   await openDetail(addBill);
 
   expect(screen.getByText('$14,400.00')).toBeVisible();
@@ -129,13 +126,14 @@ it('shows the rate, the interest and the down payment of a loan', async () => {
         totalMinor: 2_319_960,
         occurrenceCount: 60,
         annualRateBasisPoints: 600,
+        principalMinor: 2_000_000,
       },
       { downPayment: { amountMinor: 200_000, date: TODAY } },
     ),
   );
 
   expect(screen.getByText('6% a year')).toBeVisible();
-  expect(screen.getByText('~$3,199')).toBeVisible();
+  expect(screen.getByText('$3,199.60')).toBeVisible();
   expect(getButton('Jan 10, 2027, Down payment, $2,000.00')).toBeVisible();
 });
 
