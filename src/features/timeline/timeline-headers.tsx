@@ -15,9 +15,11 @@ import { useFormatter } from '../../components/use-formatter';
 import { useTheme } from '../../components/use-theme';
 import type { LocalDate } from '../../lib/local-date';
 import { type PeriodTotals, sumPeriod } from '../../lib/period-totals';
+import type { Kind } from '../../lib/records';
 import { getEntryEditorRoute } from '../../lib/routes';
+import { isUnpaid } from '../../lib/schedules/occurrences';
 import type { TimelineDay } from '../../lib/timeline';
-import { sumByCurrency } from '../../lib/totals';
+import { type Money, sumByCurrency } from '../../lib/totals';
 import { useToday } from '../../stores/device-store';
 import { useSettings } from '../../stores/settings-store';
 import { radii, spacing } from '../../theme';
@@ -34,14 +36,24 @@ export function DayHeader({ day }: { day: TimelineDay }): ReactElement {
     preferredCurrency,
   );
 
+  const expenses = sumByCurrency([...paid, ...due], preferredCurrency);
+
+  function formatTotal({ amountMinor, currency }: Money, kind: Kind): string {
+    const isEstimate = day.occurrences
+      .filter(isUnpaid)
+      .some(
+        ({ isEstimated, schedule }) =>
+          isEstimated &&
+          schedule.kind === kind &&
+          schedule.currency === currency,
+      );
+    return formatAmount(amountMinor, currency, { kind, isEstimate });
+  }
+
   // Income is never subtracted from expenses, so each has its own total.
   const detail = joinLabels([
-    ...income.map(({ amountMinor, currency }) =>
-      formatAmount(amountMinor, currency, { kind: 'income' }),
-    ),
-    ...sumByCurrency([...paid, ...due], preferredCurrency).map(
-      ({ amountMinor, currency }) => formatAmount(amountMinor, currency),
-    ),
+    ...income.map((total) => formatTotal(total, 'income')),
+    ...expenses.map((total) => formatTotal(total, 'expense')),
   ]);
   return (
     <SectionHeader

@@ -59,13 +59,14 @@ export function TimelineList({
   );
   const [initialIndex] = useState(() => findDateIndex(items, initialDate));
 
+  function scrollToIndex(index: number): void {
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
   useEffect(() => {
     if (!selection || selection === scrolledSelectionRef.current) return;
     scrolledSelectionRef.current = selection;
-    void listRef.current?.scrollToIndex({
-      index: findDateIndex(items, selection.date),
-      animated: false,
-    });
+    scrollToIndex(findDateIndex(items, selection.date));
   }, [selection, items]);
 
   // FlashList draws around the requested index even when the list is too short to scroll there, which would leave its first rows blank.
@@ -113,6 +114,8 @@ export function TimelineList({
       keyExtractor={getTimelineItemKey}
       getItemType={({ type }) => type}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      // initialScrollIndex uses estimated heights, and can miss by several rows.
+      onLoad={() => initialIndex > 0 && scrollToIndex(initialIndex)}
       drawDistance={isShort ? 2 * height : undefined}
       contentContainerStyle={contentInsets}
       renderItem={({ item }) => (

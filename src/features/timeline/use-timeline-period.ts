@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { type Period, usePeriod } from '../../components/use-period';
 import { isDateInRange, type LocalDate } from '../../lib/local-date';
+import { useToday } from '../../stores/device-store';
 
 /** A new object for each tap on the calendar, so a second tap on one day scrolls again. */
 export type DaySelection = { date: LocalDate };
@@ -10,14 +12,24 @@ type TimelinePeriod = Period & {
   selectDate(date: LocalDate): void;
 };
 
-/** `anchorDate` is the date at which the list opens. */
+/** `anchorDate` is the date at which the list opens. A tap on the selected tab returns to today. */
 export function useTimelinePeriod(): TimelinePeriod {
+  const today = useToday();
   const [lastSelection, setLastSelection] = useState<DaySelection | null>(null);
   const period = usePeriod('month', () => setLastSelection(null));
   const selection =
     lastSelection && isDateInRange(lastSelection.date, period.range)
       ? lastSelection
       : null;
+
+  const tabPressRef = useRef<{ scrollToTop(): void }>(null);
+  useImperativeHandle(tabPressRef, () => ({
+    scrollToTop() {
+      period.showToday();
+      setLastSelection({ date: today });
+    },
+  }));
+  useScrollToTop(tabPressRef);
 
   return {
     ...period,

@@ -42,6 +42,28 @@ describe('month', () => {
     expect(screen.getByText('$132.00')).toBeOnTheScreen();
   });
 
+  it('marks the total of a day that includes an estimate', async () => {
+    await renderTimeline(async (database) => {
+      await addBill(database, {
+        startDate: '2027-01-08',
+        isAmountEstimated: true,
+      });
+      await addTransaction(database, { date: '2027-01-08' });
+    });
+
+    expect(screen.getByText('~$1,284.20')).toBeOnTheScreen();
+  });
+
+  it('returns to today when its tab is pressed again', async () => {
+    await renderTimeline();
+    await press('Next month');
+
+    await press('Timeline', 'tab');
+    await advanceTimers(100);
+
+    expect(screen.getByText('January 2027')).toBeOnTheScreen();
+  });
+
   it.each([
     [/^Groceries/, /^\/transaction\//],
     [/^Rent/, /^\/sheet\/occurrence$/],
