@@ -18,8 +18,11 @@ function PreviewOverlay({ children }: WindowOverlayProps): ReactElement {
   );
 }
 
-// On iOS a multiline input is as high as its text. A textarea defaults to two rows.
-const TEXT_INPUT_CSS = 'textarea { field-sizing: content; }';
+// As on iOS, a multiline input is as high as its text, and a selection is translucent.
+const TEXT_INPUT_CSS = `
+  textarea { field-sizing: content; }
+  ::selection { background: color-mix(in srgb, currentColor 20%, transparent); }
+`;
 
 const overlayContainer = { Container: PreviewOverlay };
 

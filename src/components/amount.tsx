@@ -94,7 +94,7 @@ export function Amount({
   const textProps = {
     color,
     align,
-    style: [isMasked && styles.masked, style],
+    style,
     accessibilityHint: isMasked ? 'Amount hidden' : undefined,
   };
 
@@ -148,5 +148,4 @@ export function CurrencyTotals({
 const styles = StyleSheet.create({
   heroContainer: { alignSelf: 'stretch' },
   hero: { letterSpacing: -1 },
-  masked: { letterSpacing: 2 },
 });

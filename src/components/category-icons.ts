@@ -65,7 +65,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 import type { IconComponent } from './icon';
 
-export type CategoryIcon = {
+type CategoryIcon = {
   /** Stored in `Category.icon`: a key is never renamed. */
   key: string;
   /** Read by VoiceOver in the icon picker. */

@@ -3,7 +3,7 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
 
-export type ContentInsets = {
+type ContentInsets = {
   paddingTop: number;
   paddingHorizontal: number;
   paddingBottom: number;

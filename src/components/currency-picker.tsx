@@ -41,13 +41,9 @@ function searchCurrencies(
   );
 }
 
-/** A search field over every currency, with the initial one and the region's first. It fills a non-scrolling screen or modal. */
-export function CurrencyList({
-  value,
-  onChange,
-  container = 'stack',
-}: CurrencyChoiceProps & { container?: 'stack' | 'modal' }): ReactElement {
-  const contentInsets = useContentInsets(container);
+/** A search field over every currency, with the initial one and the region's first. */
+function CurrencyList({ value, onChange }: CurrencyChoiceProps): ReactElement {
+  const contentInsets = useContentInsets('modal');
   const { currencyCode } = useLocale();
   const [initialCode] = useState(value);
   const [searchText, setSearchText] = useState('');
@@ -116,7 +112,6 @@ export function CurrencyPicker({
       isScrollable={false}
     >
       <CurrencyList
-        container="modal"
         value={value}
         onChange={(currency) => {
           onChange(currency);

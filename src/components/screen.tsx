@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { Stack, useScrollToTop } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
@@ -45,9 +45,12 @@ function ScreenBody({
   children,
 }: ScreenBodyProps & { container: 'tab' | 'stack' }): ReactElement {
   const { paddingTop, paddingBottom } = useContentInsets(container);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   if (!isScrollable) return <View style={styles.fill}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollRef}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -41,6 +41,14 @@ type SwipeableRowProps = {
   children: ReactNode;
 };
 
+/** The row whose actions are showing. As in an iOS list, opening another closes it. */
+let openRow: SwipeableMethods | null = null;
+
+function replaceOpenRow(row: SwipeableMethods | null): void {
+  if (openRow !== row) openRow?.close();
+  openRow = row;
+}
+
 export function SwipeableRow({
   actions,
   itemKey,
@@ -84,6 +92,7 @@ export function SwipeableRow({
       ref={swipeableRef}
       enabled={actions.length > 0}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => replaceOpenRow(swipeableRef.current)}
       renderRightActions={renderActions}
       containerStyle={styles.container}
     >

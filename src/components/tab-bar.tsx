@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, shadows, sizes, spacing } from '../theme';
 import { useTabBarOffset } from './content-insets';
+import { TabBarFade } from './tab-bar-fade';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { useIsNarrowWindow } from './use-is-narrow-window';
@@ -19,7 +20,8 @@ export function TabBar({
   const isNarrow = useIsNarrowWindow();
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom: bottom }]}>
+      <TabBarFade height={bottom + sizes.tabBar + spacing.md} />
       <View
         role="tablist"
         style={[styles.bar, { backgroundColor: colors.hero }]}
@@ -47,6 +49,8 @@ export function TabBar({
               role="tab"
               aria-label={title}
               aria-selected={isSelected}
+              // iOS has no trait for the tab role, so VoiceOver would not announce it.
+              accessibilityHint={`Tab ${index + 1} of ${state.routes.length}`}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
               onPress={selectTab}
@@ -82,8 +86,10 @@ export function TabBar({
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

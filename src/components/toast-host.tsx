@@ -7,7 +7,10 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import {
   type Toast,
@@ -79,10 +82,14 @@ export function ToastHost(): ReactElement | null {
   const tabBarOffset = useTabBarOffset();
   const clearance = useToastClearanceHeight() ?? tabBarOffset + sizes.tabBar;
   const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((keyboard) =>
+    keyboard.isVisible ? keyboard.height : 0,
+  );
   if (!toast) return null;
 
-  // A sheet can be as high as the window.
-  const bottom = Math.min(clearance + spacing.md, height * MAX_BOTTOM_RATIO);
+  // Above a tall sheet, or a sheet and the keyboard, the toast would leave the window.
+  const maxBottom = height * MAX_BOTTOM_RATIO - keyboardHeight;
+  const bottom = Math.min(clearance + spacing.md, maxBottom);
 
   // The overlay is mounted per toast, so it is added above any native modal that is already presented.
   return (

@@ -9,7 +9,7 @@ import {
 } from '../lib/local-date';
 import { useToday } from '../stores/device-store';
 
-export type PeriodUnit = 'month' | 'year';
+type PeriodUnit = 'month' | 'year';
 
 export type Period = {
   unit: PeriodUnit;

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { type ComponentProps, type ReactElement, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
+import { type ComponentProps, type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentInsets } from '../../components/content-insets';
 import { SectionHeader } from '../../components/section-header';
@@ -63,9 +63,12 @@ export function OverviewList({
 }): ReactElement {
   const contentInsets = useContentInsets('tab');
   const items = useMemo(() => listOverviewItems(overview), [overview]);
+  const listRef = useRef<FlashListRef<OverviewItem>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

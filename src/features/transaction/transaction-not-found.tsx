@@ -8,7 +8,7 @@ export function TransactionNotFound(): ReactElement {
     <EmptyState
       icon={ReceiptText}
       title="Payment not found"
-      message="It has been deleted, or the link is out of date."
+      message="It has been deleted, or the link that you followed is out of date."
       action={{ label: 'Go back', onPress: closeScreen }}
     />
   );
