@@ -52,13 +52,16 @@ function locateControls(scope: Page | Locator, name: string | RegExp): Locator {
     .filter({ visible: true });
 }
 
-export function waitForFirstScreen(page: Page): Promise<void> {
+export function waitForFirstScreen(
+  page: Page,
+  timeout?: number,
+): Promise<void> {
   return page
     .locator('#root')
     .getByText(/\S/)
     .filter({ visible: true })
     .first()
-    .waitFor();
+    .waitFor({ timeout });
 }
 
 export function createDriver(page: Page): Driver {

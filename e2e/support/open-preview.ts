@@ -5,6 +5,8 @@ import { launchChromium } from './chromium';
 import { waitForFirstScreen } from './driver';
 
 const TIMEOUT_MILLISECONDS = 30_000;
+// The first load seeds the data set, which for `large` is 50,000 transactions.
+const STARTUP_TIMEOUT_MILLISECONDS = 180_000;
 
 /** The fields of `PreviewOptions` become query parameters, unless `url` already has them. */
 export type OpenPreviewOptions = Partial<PreviewOptions> & {
@@ -83,7 +85,7 @@ export async function openPreview({
   try {
     const page = await context.newPage();
     await page.goto(pageUrl.href);
-    await waitForFirstScreen(page);
+    await waitForFirstScreen(page, STARTUP_TIMEOUT_MILLISECONDS);
     return { page, problems, close };
   } catch (error) {
     await close();
