@@ -1,4 +1,3 @@
-import type { DateRange } from '../lib/local-date';
 import type { Draft, Schedule, Transaction } from '../lib/records';
 import type { ChangeSet } from './changes';
 import type { Database } from './database';
@@ -24,7 +23,7 @@ export type TransactionDetail = {
   schedule: Schedule | null;
 };
 
-export async function selectTransaction(
+async function selectTransaction(
   sql: SqlExecutor,
   id: string,
 ): Promise<Transaction | null> {
@@ -39,19 +38,6 @@ export async function requireTransaction(
   const transaction = await selectTransaction(sql, id);
   if (!transaction) throw new Error(`No transaction has id "${id}"`);
   return transaction;
-}
-
-/** Earliest first. */
-export function selectTransactionsInRange(
-  sql: SqlExecutor,
-  { from, to }: DateRange,
-): Promise<Transaction[]> {
-  return selectRecords(
-    sql,
-    'transaction',
-    'visible_transactions WHERE date BETWEEN ? AND ? ORDER BY date, id',
-    [from, to],
-  );
 }
 
 /** A schedule's payments by `occurrenceDate`, after any down payment or payoff. */
