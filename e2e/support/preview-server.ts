@@ -36,18 +36,24 @@ export async function waitForPreview(url: string): Promise<void> {
 }
 
 /** Uses the server at `PREVIEW_URL`, or else runs `npm run dev` on a free port. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+export async function startPreviewServer(
+  expoArguments: string[] = [],
+): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL)
     return { url: process.env.PREVIEW_URL, stop() {} };
 
   const port = await findFreePort();
-  const child = spawn('npm', ['run', 'dev', '--', '--port', String(port)], {
-    // CI turns off file watching and prompts.
-    env: { ...process.env, CI: '1', BROWSER: 'none' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-    // A process group of its own lets `stop` end Metro together with npm.
-    detached: true,
-  });
+  const child = spawn(
+    'npm',
+    ['run', 'dev', '--', '--port', String(port), ...expoArguments],
+    {
+      // CI turns off file watching and prompts.
+      env: { ...process.env, CI: '1', BROWSER: 'none' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+      // A process group of its own lets `stop` end Metro together with npm.
+      detached: true,
+    },
+  );
 
   function stop(): void {
     process.off('exit', stop);
