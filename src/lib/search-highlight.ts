@@ -4,6 +4,8 @@ import { normalizeSearchText } from './search-text';
 export type HighlightParts = { before: string; match: string; after: string };
 
 const SNIPPET_CONTEXT_LENGTH = 14;
+/** A row can truncate a name from about here. */
+const MAX_NAME_PREFIX_LENGTH = 24;
 
 /** Finds `term` in `text` with each character folded, and splits the original text around it. */
 function splitAtFoldedMatch(
@@ -63,6 +65,29 @@ export function highlightAmount(
   );
 }
 
+/** The last few words of `text`, after an ellipsis when any are omitted. */
+function truncateStart(text: string): string {
+  // Spreading splits by code point, so no emoji is cut in half.
+  const tail = [...text].slice(-SNIPPET_CONTEXT_LENGTH).join('');
+  return tail === text ? text : `…${tail.replace(/^\S* /, '')}`;
+}
+
+function truncateEnd(text: string): string {
+  const head = [...text].slice(0, SNIPPET_CONTEXT_LENGTH).join('');
+  return head === text ? text : `${head.replace(/ \S*$/, '')}…`;
+}
+
+/** Like `highlightText`, but a long name loses its start so that the match stays visible. */
+export function highlightName(
+  name: string,
+  normalizedText: string,
+): HighlightParts | null {
+  const parts = highlightText(name, normalizedText);
+  return parts && parts.before.length > MAX_NAME_PREFIX_LENGTH
+    ? { ...parts, before: truncateStart(parts.before) }
+    : parts;
+}
+
 /** The match in `note` on one line, in quotes, with a few characters on each side. */
 export function highlightSnippet(
   note: string,
@@ -70,17 +95,9 @@ export function highlightSnippet(
 ): HighlightParts | null {
   const parts = highlightText(note.replace(/\s+/g, ' ').trim(), normalizedText);
   if (!parts) return null;
-
-  // Spreading splits by code point, so no emoji is cut in half.
-  const before = [...parts.before].slice(-SNIPPET_CONTEXT_LENGTH).join('');
-  const after = [...parts.after].slice(0, SNIPPET_CONTEXT_LENGTH).join('');
   return {
-    before:
-      before === parts.before
-        ? `“${before}`
-        : `“…${before.replace(/^\S* /, '')}`,
+    before: `“${truncateStart(parts.before)}`,
     match: parts.match,
-    after:
-      after === parts.after ? `${after}”` : `${after.replace(/ \S*$/, '')}…”`,
+    after: `${truncateEnd(parts.after)}”`,
   };
 }

@@ -1,5 +1,6 @@
 import {
   highlightAmount,
+  highlightName,
   highlightSnippet,
   highlightText,
 } from '../../lib/search-highlight';
@@ -47,4 +48,11 @@ it.each([
   ],
 ])('highlightSnippet(%j) is %j', (note, expected) => {
   expect(markMatch(highlightSnippet(note, 'wat'))).toBe(expected);
+});
+
+it.each([
+  ['Car insurance renewal', 'renew', 'Car insurance [renew]al'],
+  ['Special assessment for the north wing', 'wing', '…the north [wing]'],
+])('highlightName(%j, %j) is %j', (name, query, expected) => {
+  expect(markMatch(highlightName(name, query))).toBe(expected);
 });

@@ -3,12 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Chip, ChipRow } from '../../components/chip';
-import { OptionPicker } from '../../components/option-picker';
 import { useFormatter } from '../../components/use-formatter';
 import { DATE_PRESETS, type DateFilter } from '../../lib/date-filter';
 import type { Kind } from '../../lib/records';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useToday } from '../../stores/device-store';
+import { useServices } from '../../stores/services-context';
 import { CategoryPicker } from '../categories/category-picker';
 import { DateFilterPicker } from './date-filter-picker';
 import { KIND_LABELS } from './search-labels';
@@ -26,7 +26,6 @@ export const NO_FILTERS: SearchFilters = {
 };
 
 const KIND_OPTIONS = [
-  { value: null, label: 'Expenses and income' },
   { value: 'expense', label: KIND_LABELS.expense },
   { value: 'income', label: KIND_LABELS.income },
 ] as const;
@@ -45,8 +44,15 @@ function FilterChip({
   onOpen,
   onClear,
 }: FilterChipProps): ReactElement {
+  function openChoices(): void {
+    Keyboard.dismiss();
+    onOpen();
+  }
+
   if (valueLabel === null)
-    return <Chip label={name} trailingIcon={ChevronDown} onPress={onOpen} />;
+    return (
+      <Chip label={name} trailingIcon={ChevronDown} onPress={openChoices} />
+    );
   return (
     <Chip
       role="button"
@@ -68,10 +74,11 @@ export function FilterChips({
   filters,
   onChange,
 }: FilterChipsProps): ReactElement {
+  const { dialogs } = useServices();
   const today = useToday();
   const { formatDate } = useFormatter();
   const { getCategory } = useCategoryIndex();
-  const [openFilter, setOpenFilter] = useState<keyof SearchFilters | null>(
+  const [openPicker, setOpenPicker] = useState<'category' | 'date' | null>(
     null,
   );
   const { kind, categoryId, dateFilter } = filters;
@@ -82,51 +89,40 @@ export function FilterChips({
     return [...dates].map((date) => formatDate(date, today)).join(' – ');
   }
 
-  function renderChip(
-    filter: keyof SearchFilters,
-    name: string,
-    valueLabel: string | null,
-  ): ReactElement {
-    return (
-      <FilterChip
-        name={name}
-        valueLabel={valueLabel}
-        onOpen={() => {
-          Keyboard.dismiss();
-          setOpenFilter(filter);
-        }}
-        onClear={() => onChange({ ...filters, [filter]: null })}
-      />
-    );
+  async function chooseKind(): Promise<void> {
+    const value = await dialogs.showActionSheet({
+      title: 'Show only',
+      options: KIND_OPTIONS,
+    });
+    if (value) onChange({ ...filters, kind: value });
   }
 
-  const closePicker = (): void => setOpenFilter(null);
+  const closePicker = (): void => setOpenPicker(null);
 
   return (
     <>
       <ChipRow>
-        {renderChip('kind', 'Kind', kind && KIND_LABELS[kind])}
-        {renderChip(
-          'categoryId',
-          'Category',
-          categoryId && getCategory(categoryId).name,
-        )}
-        {renderChip(
-          'dateFilter',
-          'Date range',
-          dateFilter && describeDateFilter(dateFilter),
-        )}
+        <FilterChip
+          name="Kind"
+          valueLabel={kind && KIND_LABELS[kind]}
+          onOpen={chooseKind}
+          onClear={() => onChange({ ...filters, kind: null })}
+        />
+        <FilterChip
+          name="Category"
+          valueLabel={categoryId && getCategory(categoryId).name}
+          onOpen={() => setOpenPicker('category')}
+          onClear={() => onChange({ ...filters, categoryId: null })}
+        />
+        <FilterChip
+          name="Date range"
+          valueLabel={dateFilter && describeDateFilter(dateFilter)}
+          onOpen={() => setOpenPicker('date')}
+          onClear={() => onChange({ ...filters, dateFilter: null })}
+        />
       </ChipRow>
-      <OptionPicker<Kind | null>
-        title="Kind"
-        isVisible={openFilter === 'kind'}
-        onClose={closePicker}
-        options={KIND_OPTIONS}
-        value={kind}
-        onChange={(value) => onChange({ ...filters, kind: value })}
-      />
       <CategoryPicker
-        isVisible={openFilter === 'categoryId'}
+        isVisible={openPicker === 'category'}
         onClose={closePicker}
         kind={null}
         categoryId={categoryId}
@@ -134,7 +130,7 @@ export function FilterChips({
         onClear={() => onChange({ ...filters, categoryId: null })}
       />
       <DateFilterPicker
-        isVisible={openFilter === 'dateFilter'}
+        isVisible={openPicker === 'date'}
         onClose={closePicker}
         value={dateFilter}
         onChange={(value) => onChange({ ...filters, dateFilter: value })}

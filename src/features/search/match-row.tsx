@@ -7,6 +7,7 @@ import { useTheme } from '../../components/use-theme';
 import type { Transaction } from '../../lib/records';
 import {
   highlightAmount,
+  highlightName,
   type HighlightParts,
   highlightSnippet,
   highlightText,
@@ -64,7 +65,7 @@ export function MatchRow({
   );
   const category = getCategory(categoryId);
 
-  const nameParts = highlightText(name, normalizedText);
+  const nameParts = highlightName(name, normalizedText);
   const amountParts = amountText
     ? highlightAmount(formattedAmount, amountText, decimalSeparator)
     : null;

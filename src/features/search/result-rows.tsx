@@ -7,6 +7,7 @@ import { Text } from '../../components/text';
 import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import type { SearchResults, TransactionMatch } from '../../db/search';
+import type { Kind } from '../../lib/records';
 import { getScheduleRoute, getTransactionRoute } from '../../lib/routes';
 import type { ScheduleMatch, SearchTerms } from '../../lib/search-query';
 import { sumByCurrency } from '../../lib/totals';
@@ -77,18 +78,19 @@ export function TransactionsHeader({
   const formatAmount = useFormatAmount();
   const preferredCurrency = useSettings((settings) => settings.currency);
 
+  function formatTotals(kind: Kind): string {
+    const texts = sumByCurrency(
+      totals.filter((total) => total.kind === kind),
+      preferredCurrency,
+    ).map(({ amountMinor, currency }) =>
+      formatAmount(amountMinor, currency, { kind }),
+    );
+    // Masked totals are identical, and several in a row would read as one line of dots.
+    return joinLabels([...new Set(texts)]);
+  }
+
   const lines = (['expense', 'income'] as const)
-    .map((kind) => ({
-      kind,
-      text: joinLabels(
-        sumByCurrency(
-          totals.filter((total) => total.kind === kind),
-          preferredCurrency,
-        ).map(({ amountMinor, currency }) =>
-          formatAmount(amountMinor, currency, { kind }),
-        ),
-      ),
-    }))
+    .map((kind) => ({ kind, text: formatTotals(kind) }))
     .filter(({ text }) => text !== '');
 
   if (totals.length === 1) {

@@ -127,10 +127,10 @@ it('filters by a custom range', async () => {
 });
 
 it('offers to clear the filters that exclude every match', async () => {
-  await renderSearch();
+  const app = await renderSearch();
   await searchFor('gym');
   await press('Kind');
-  await press('Income', 'radio');
+  await app.answerDialog('Income');
   await press('Clear filters');
 
   expect(queryResult(/^Gym/)).toBeOnTheScreen();
