@@ -7,9 +7,10 @@ import { useFormatter } from '../../components/use-formatter';
 import { AMOUNT_MASK } from '../../lib/formatting';
 import type { ParseAmountOptions } from '../../lib/money';
 import { applyMaskedEdit } from '../../lib/quick-entry';
+import { useIsTallWindow } from './use-is-tall-window';
 
-const MAX_FONT_SIZE = 56;
-const HEIGHT = 68;
+const TALL_SIZES = { maxFontSize: 56, height: 68 };
+const SHORT_SIZES = { maxFontSize: 40, height: 48 };
 const MASK_LETTER_SPACING = 20;
 const MAX_TEXT_LENGTH = 18;
 
@@ -28,6 +29,7 @@ export function AmountDisplay({
   onChangeText,
 }: AmountDisplayProps): ReactElement {
   const { formatNumber, getCurrencyAffixes } = useFormatter();
+  const { maxFontSize, height } = useIsTallWindow() ? TALL_SIZES : SHORT_SIZES;
   const isEmpty = amountText === '';
 
   function formatAmountText(): string {
@@ -42,10 +44,10 @@ export function AmountDisplay({
   }
 
   const text = isMasked ? AMOUNT_MASK : formatAmountText();
-  const { fontSize, onLayout } = useFittedFontSize(text.length, MAX_FONT_SIZE);
+  const { fontSize, onLayout } = useFittedFontSize(text.length, maxFontSize);
 
   return (
-    <View onLayout={onLayout} style={styles.container}>
+    <View onLayout={onLayout} style={[styles.container, { height }]}>
       <Text
         aria-hidden
         variant="hero"
@@ -53,7 +55,7 @@ export function AmountDisplay({
         align="center"
         allowFontScaling={false}
         numberOfLines={1}
-        style={[{ fontSize }, isMasked && styles.mask]}
+        style={[{ fontSize, lineHeight: height }, isMasked && styles.mask]}
       >
         {text}
       </Text>
@@ -77,7 +79,7 @@ export function AmountDisplay({
 }
 
 const styles = StyleSheet.create({
-  container: { height: HEIGHT, alignSelf: 'stretch', justifyContent: 'center' },
+  container: { alignSelf: 'stretch', justifyContent: 'center' },
   // The padding balances the spacing that follows the last bullet.
   mask: {
     letterSpacing: MASK_LETTER_SPACING,

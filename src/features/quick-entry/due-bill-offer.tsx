@@ -73,9 +73,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.card,
-    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.row,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: spacing.xxs },
 });

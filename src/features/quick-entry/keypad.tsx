@@ -1,6 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
@@ -9,13 +9,13 @@ import { getCurrencyExponent } from '../../lib/currencies';
 import type { ParseAmountOptions } from '../../lib/money';
 import { BACKSPACE_KEY, type KeypadKey } from '../../lib/quick-entry';
 import { fonts, radii, sizes, spacing } from '../../theme';
+import { useIsTallWindow } from './use-is-tall-window';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
 ];
-const TALL_WINDOW_HEIGHT = 740;
 
 type KeypadProps = ParseAmountOptions & {
   onPressKey: (key: KeypadKey) => void;
@@ -30,7 +30,7 @@ export function Keypad({
   onClear,
 }: KeypadProps): ReactElement {
   const { colors } = useTheme();
-  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isTall = useIsTallWindow();
   const gap = isTall ? spacing.sm : spacing.row;
   const keyStyle = [
     styles.key,

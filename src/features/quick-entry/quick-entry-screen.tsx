@@ -22,6 +22,7 @@ import { DueBillOffer } from './due-bill-offer';
 import { Keypad } from './keypad';
 import { PrivacyHeader } from './privacy-header';
 import { useEntryPrivacy } from './use-entry-privacy';
+import { useIsTallWindow } from './use-is-tall-window';
 import { useQuickEntryForm } from './use-quick-entry-form';
 
 type QuickEntryScreenProps = {
@@ -53,6 +54,8 @@ export function QuickEntryScreen({
     form.amountOptions.currency,
   );
   const isMasked = isPrivate && !isRevealed;
+  // In a short window the offer takes the height of the caption and the gaps, so that the chips stay visible.
+  const isCompact = !useIsTallWindow() && Boolean(dueOccurrence);
 
   function getCaption(): string {
     if (!isMasked)
@@ -74,7 +77,11 @@ export function QuickEntryScreen({
         automaticallyAdjustKeyboardInsets
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentColumnStyle, styles.content]}
+        contentContainerStyle={[
+          contentColumnStyle,
+          styles.content,
+          isCompact && styles.compactContent,
+        ]}
       >
         {/* While the keyboard covers the keypad, the fields move up to stay clear of it. */}
         <View style={[styles.amount, !isKeyboardVisible && styles.growing]}>
@@ -84,9 +91,8 @@ export function QuickEntryScreen({
             isMasked={isMasked}
             onChangeText={form.changeAmountText}
           />
-          {form.amountError ? (
-            <FieldError message={form.amountError} />
-          ) : (
+          {form.amountError && <FieldError message={form.amountError} />}
+          {!form.amountError && !isCompact && (
             <Text variant="caption" color="textSecondary" align="center">
               {getCaption()}
             </Text>
@@ -145,6 +151,7 @@ export function QuickEntryScreen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.row },
+  compactContent: { gap: spacing.xs, paddingBottom: 0 },
   amount: { alignItems: 'center', justifyContent: 'center' },
   growing: { flexGrow: 1 },
   chips: { minHeight: sizes.touchTarget },
