@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
@@ -35,17 +35,28 @@ function BarsIllustration(): ReactElement {
   );
 }
 
-type EmptyTrendCardProps = { trend: Trend; currency: CurrencyCode };
+type EmptyTrendCardProps = {
+  trend: Trend;
+  currency: CurrencyCode;
+  onShowToday: () => void;
+};
 
 export function EmptyTrendCard({
   trend: { range, barsByCurrency, projectionEndDate },
   currency,
+  onShowToday,
 }: EmptyTrendCardProps): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
   const period = useDescribePeriod()(range);
 
-  function getTexts(): { title: string; message: string } {
+  const date = isDateInRange(today, range) ? today : range.from;
+  const addAction = {
+    label: 'Add entry',
+    onPress: () => router.push(getEntryEditorRoute({ date })),
+  };
+
+  function getContent(): ComponentProps<typeof EmptyState> {
     if (barsByCurrency.size > 0) {
       return {
         title: `No ${currency} ${period}`,
@@ -56,25 +67,19 @@ export function EmptyTrendCard({
       return {
         title: 'Too far ahead',
         message: describeProjectionLimit(projectionEndDate, formatter),
+        secondaryAction: { label: 'Back to today', onPress: onShowToday },
       };
     }
     return {
       title: `Nothing ${period}`,
       message: 'Add a bill or a payment to see income against expenses.',
+      secondaryAction: addAction,
     };
   }
 
-  const date = isDateInRange(today, range) ? today : range.from;
   return (
     <Card>
-      <EmptyState
-        illustration={<BarsIllustration />}
-        {...getTexts()}
-        secondaryAction={{
-          label: 'Add entry',
-          onPress: () => router.push(getEntryEditorRoute({ date })),
-        }}
-      />
+      <EmptyState illustration={<BarsIllustration />} {...getContent()} />
     </Card>
   );
 }

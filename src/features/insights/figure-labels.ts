@@ -1,4 +1,7 @@
-import { useFormatAmount } from '../../components/use-format-amount';
+import {
+  useFormatAmount,
+  useIsAmountMasked,
+} from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import type { CurrencyCode } from '../../lib/currencies';
 import type { Figure } from '../../lib/insights/figures';
@@ -56,16 +59,17 @@ export function useDescribeFilter(): (filter: FigureFilter) => string {
   };
 }
 
-/** "all paid", "all planned" or "$45.00 paid". */
+/** "all paid", "all planned", "$45.00 paid", or "partly paid" while amounts are masked. */
 export function useDescribeSettlement(
   currency: CurrencyCode,
 ): (figure: Figure, kind: Kind) => string {
   const formatAmount = useFormatAmount();
+  const isMasked = useIsAmountMasked();
   return ({ paidMinor, projectedMinor }, kind) => {
-    const { paid, projected } = FIGURE_LABELS[kind];
-    if (paidMinor === 0) return `all ${projected.toLowerCase()}`;
-    const share =
-      projectedMinor === 0 ? 'all' : formatAmount(paidMinor, currency);
-    return `${share} ${paid.toLowerCase()}`;
+    const paid = FIGURE_LABELS[kind].paid.toLowerCase();
+    const projected = FIGURE_LABELS[kind].projected.toLowerCase();
+    if (paidMinor === 0) return `all ${projected}`;
+    if (projectedMinor === 0) return `all ${paid}`;
+    return `${isMasked ? 'partly' : formatAmount(paidMinor, currency)} ${paid}`;
   };
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components/chip';
 import { GroupCaption } from '../../components/list-group';
 import { PeriodTabScreen } from '../../components/period-tab-screen';
@@ -20,12 +21,14 @@ type InsightsContentProps = {
   trend: Trend;
   chosenCurrency: CurrencyCode | null;
   onChooseCurrency: (currency: CurrencyCode) => void;
+  onShowToday: () => void;
 };
 
 function InsightsContent({
   trend,
   chosenCurrency,
   onChooseCurrency,
+  onShowToday,
 }: InsightsContentProps): ReactElement {
   const formatter = useFormatter();
   const preferredCurrency = useSettings((settings) => settings.currency);
@@ -40,17 +43,19 @@ function InsightsContent({
   return (
     <>
       {options.length > 1 && (
-        <ChipRow>
-          {options.map((option) => (
-            <Chip
-              key={option}
-              label={option}
-              accessibilityLabel={`${option}, ${getCurrencyName(option)}`}
-              isSelected={option === currency}
-              onPress={() => onChooseCurrency(option)}
-            />
-          ))}
-        </ChipRow>
+        <View role="radiogroup" aria-label="Currency">
+          <ChipRow>
+            {options.map((option) => (
+              <Chip
+                key={option}
+                label={option}
+                accessibilityLabel={`${option}, ${getCurrencyName(option)}`}
+                isSelected={option === currency}
+                onPress={() => onChooseCurrency(option)}
+              />
+            ))}
+          </ChipRow>
+        </View>
       )}
       {bars ? (
         <TrendCard
@@ -61,7 +66,11 @@ function InsightsContent({
           currency={currency}
         />
       ) : (
-        <EmptyTrendCard trend={trend} currency={currency} />
+        <EmptyTrendCard
+          trend={trend}
+          currency={currency}
+          onShowToday={onShowToday}
+        />
       )}
       {bars && projectionEndDate && (
         <GroupCaption>
@@ -93,6 +102,7 @@ export function InsightsScreen(): ReactElement {
             trend={trend}
             chosenCurrency={chosenCurrency}
             onChooseCurrency={setChosenCurrency}
+            onShowToday={period.showToday}
           />
         )}
       </QueryContent>

@@ -31,7 +31,7 @@ const GUIDES: Guide[] = [
     steps: [
       'Touch and hold an empty spot on the Home Screen.',
       'Tap Edit, then Add Widget. Before iOS 18, tap “+”.',
-      'Choose Dueline, then the small or medium size.',
+      'Choose Dueline and a size, then tap Add Widget.',
     ],
   },
   {
@@ -41,7 +41,7 @@ const GUIDES: Guide[] = [
     Preview: LockScreenPreview,
     steps: [
       'Touch and hold the Lock Screen, then tap Customize.',
-      'Choose the Lock Screen and tap Add Widgets.',
+      'Choose Lock Screen if asked, then tap Add Widgets.',
       'Choose Dueline, then Bills due or Quick Entry.',
     ],
   },
@@ -101,7 +101,7 @@ function GuideCard({ title, summary, Preview, steps }: Guide): ReactElement {
 
 export function WidgetGuideScreen(): ReactElement {
   return (
-    <Screen title="Widgets">
+    <Screen title="Widgets and shortcuts">
       {GUIDES.map((guide) => (
         <GuideCard key={guide.title} {...guide} />
       ))}

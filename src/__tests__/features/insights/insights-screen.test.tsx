@@ -182,3 +182,19 @@ describe('Looking ahead', () => {
     expect(screen.getAllByText(/is paid off/)).toHaveLength(6);
   });
 });
+
+it('returns to today from a year that is too far ahead', async () => {
+  await openInsights();
+  for (let index = 0; index < 6; index += 1) await press('Next year');
+  await press('Back to today');
+
+  expect(screen.getByRole('heading', { name: '2027' })).toBeOnTheScreen();
+});
+
+it('says "partly paid" instead of a masked paid amount', async () => {
+  await openInsights(undefined, { settings: { isAmountMasked: true } });
+
+  expect(
+    screen.getByLabelText(/^January 2027.*partly paid$/),
+  ).toBeOnTheScreen();
+});
