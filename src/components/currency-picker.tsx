@@ -147,7 +147,7 @@ export function CurrencyButton({
   return (
     <View>
       <Touchable
-        aria-label={`Currency, ${value}`}
+        aria-label={`Currency, ${caption}`}
         onPress={() => {
           Keyboard.dismiss();
           setIsVisible(true);
