@@ -33,7 +33,7 @@ export const SCHEDULE_SCENES: Scene[] = [
   {
     name: 'schedule-plan',
     options: { data: 'sample' },
-    async run({ tap, enterText, scrollBy, capture }) {
+    async run({ tap, enterText, waitForText, capture }) {
       await tap('Laptop');
       await tap('View plan');
       await capture('detail');
@@ -43,16 +43,17 @@ export const SCHEDULE_SCENES: Scene[] = [
       await capture('edit');
       await tap('Save plan');
       await tap('Pay off');
+      await waitForText('Amount paid');
       await capture('pay-off');
       await tap('Pay off plan');
-      await scrollBy(-1000);
+      await waitForText('Paid off');
       await capture('paid-off');
     },
   },
   {
     name: 'schedule-limits',
     options: { url: '/bills' },
-    async run({ tap, enterText, scrollBy, reloadAt, capture }) {
+    async run({ tap, enterText, scrollBy, waitForText, reloadAt, capture }) {
       const name =
         'Homeowners association quarterly maintenance and reserve fee';
       await capture('no-bills');
@@ -71,6 +72,7 @@ export const SCHEDULE_SCENES: Scene[] = [
       await enterText('Search currencies', 'EUR');
       await tap('Euro');
       await tap('Save');
+      await waitForText('€358.80');
       await capture('two-currencies');
       await tap(name);
       await capture('long-detail');

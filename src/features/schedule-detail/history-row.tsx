@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CheckCircle } from '../../components/checkbox';
 import { EntryRow } from '../../components/entry-row';
+import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import { countDaysBetween } from '../../lib/local-date';
 import type { Transaction } from '../../lib/records';
@@ -52,6 +53,7 @@ function PaymentRow({ payment, occurrence }: PaymentRowProps): ReactElement {
 function PlannedRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const today = useToday();
   const { formatDueStatus, formatWeekdayDate } = useFormatter();
+  const formatAmount = useFormatAmount();
   const { schedule, state, date, occurrenceDate } = occurrence;
   const isSoon =
     state === 'due' && countDaysBetween(today, date) <= COUNTDOWN_DAY_COUNT;
@@ -64,25 +66,35 @@ function PlannedRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
       : formatDueStatus(date, today);
   }
 
+  const paymentNumber = isOpenEnded(schedule)
+    ? ''
+    : String(occurrence.index + 1);
+  const title = formatWeekdayDate(date, today);
+  const subtitle = getSubtitle();
+  const amountCaption = isSoon ? formatDueStatus(date, today) : undefined;
+  const amount = {
+    amountMinor: occurrence.amountMinor,
+    currency: schedule.currency,
+    kind: schedule.kind,
+    isEstimate: occurrence.isEstimated,
+  };
+  const labelParts = [
+    paymentNumber && `Payment ${paymentNumber}`,
+    title,
+    subtitle,
+    amountCaption,
+    formatAmount(amount.amountMinor, amount.currency, amount),
+  ];
   const isLateIncome = state === 'overdue' && schedule.kind === 'income';
   return (
     <EntryRow
       variant={isLateIncome ? 'projected' : VARIANT_BY_STATE[state]}
-      leading={
-        <CheckCircle
-          isChecked={false}
-          text={isOpenEnded(schedule) ? '' : String(occurrence.index + 1)}
-        />
-      }
-      title={formatWeekdayDate(date, today)}
-      subtitle={getSubtitle()}
-      amountCaption={isSoon ? formatDueStatus(date, today) : undefined}
-      amount={{
-        amountMinor: occurrence.amountMinor,
-        currency: schedule.currency,
-        kind: schedule.kind,
-        isEstimate: occurrence.isEstimated,
-      }}
+      leading={<CheckCircle isChecked={false} text={paymentNumber} />}
+      title={title}
+      subtitle={subtitle}
+      amountCaption={amountCaption}
+      amount={amount}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() =>
         router.navigate(
           getOccurrenceRoute({ scheduleId: schedule.id, occurrenceDate }),

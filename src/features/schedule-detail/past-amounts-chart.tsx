@@ -38,7 +38,7 @@ export function PastAmountsChart({
   const range =
     lowestMinor === highestMinor
       ? 'The same each time'
-      : `On average, from ${formatAmount(lowestMinor, currency)} to ${formatAmount(highestMinor, currency)}`;
+      : `On average · lowest ${formatAmount(lowestMinor, currency)}, highest ${formatAmount(highestMinor, currency)}`;
   const backgroundColor =
     kind === 'income' ? colors.chartIncome : colors.chartExpense;
   const spokenBars = bars.map(
