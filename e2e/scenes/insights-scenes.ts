@@ -58,14 +58,15 @@ const CHART_SCENES: Scene[] = [
   {
     name: 'insights-stress',
     options: { data: 'stress', url: '/insights' },
-    async run({ capture, tap, waitForText }) {
+    async run({ capture, tap, scrollBy, waitForText }) {
       await tap('EUR');
       await capture('second-currency');
       await tap('USD');
       await capture('outlier');
       await tap('2027 by category');
       await waitForText('By month');
-      await capture('breakdown');
+      await scrollBy(3000);
+      await capture('many-categories');
       await tap('View transactions');
       await waitForText(/ in 2027$/);
       await capture('transactions');

@@ -2,23 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useContentInsets } from '../../components/content-insets';
-import { Touchable } from '../../components/touchable';
-import { useFormatAmount } from '../../components/use-format-amount';
 import { useTheme } from '../../components/use-theme';
 import type { CurrencyCode } from '../../lib/currencies';
 import type { ChartScale } from '../../lib/insights/chart-scale';
-import { getFigureTotal } from '../../lib/insights/figures';
 import { isBarEmpty, type TrendBar } from '../../lib/insights/trend';
 import { useServices } from '../../stores/services-context';
 import { spacing } from '../../theme';
+import { DaySlider, MonthButtons } from './bar-controls';
 import { CHART_SIZES, getColumnIndex, listTouchAreas } from './bar-geometry';
 import { BarShapes } from './bar-shapes';
 import { AmountAxis, DateAxis } from './chart-axes';
-import {
-  FIGURE_LABELS,
-  useDescribeRange,
-  useDescribeSettlement,
-} from './figure-labels';
 
 const { axisWidth, topMargin, plotHeight, labelHeight } = CHART_SIZES;
 
@@ -33,55 +26,6 @@ type BarChartProps = {
   onSelect: (index: number) => void;
   onOpen: (bar: TrendBar) => void;
 };
-
-/** "January 2027. Income $6,450.00, all expected. Expenses $2,282.85, $1,484.20 paid". */
-function useDescribeBar(currency: CurrencyCode): (bar: TrendBar) => string {
-  const formatAmount = useFormatAmount();
-  const describeRange = useDescribeRange();
-  const describeSettlement = useDescribeSettlement(currency);
-
-  return (bar) => {
-    const figures = (['income', 'expense'] as const)
-      .filter((kind) => getFigureTotal(bar[kind]) > 0)
-      .map((kind) => {
-        const total = formatAmount(getFigureTotal(bar[kind]), currency);
-        return `${FIGURE_LABELS[kind].total} ${total}, ${describeSettlement(bar[kind], kind)}`;
-      });
-    return [describeRange(bar.range), ...figures].join('. ');
-  };
-}
-
-type BarButtonsProps = Pick<BarChartProps, 'bars' | 'currency'> & {
-  columnWidth: number;
-  onPressIn: () => void;
-  onPress: (index: number) => void;
-};
-
-/** Invisible buttons over the bars. Their labels are the chart's spoken equivalent. */
-function BarButtons({
-  bars,
-  currency,
-  columnWidth,
-  onPressIn,
-  onPress,
-}: BarButtonsProps): ReactElement[] {
-  const describeBar = useDescribeBar(currency);
-  const filledIndexes = bars.flatMap((bar, index) =>
-    isBarEmpty(bar) ? [] : [index],
-  );
-  return listTouchAreas(filledIndexes, bars.length, columnWidth).map(
-    ({ index, left, width }) => (
-      <Touchable
-        key={index}
-        aria-label={describeBar(bars[index]!)}
-        accessibilityHint="Opens the breakdown"
-        onPressIn={onPressIn}
-        onPress={() => onPress(index)}
-        style={[styles.column, { left, width }]}
-      />
-    ),
-  );
-}
 
 /** A tap opens a bar, and a sideways drag moves the selection. */
 export function BarChart({
@@ -100,6 +44,13 @@ export function BarChart({
   const margin = useContentInsets('tab').paddingHorizontal + spacing.card;
   const plotWidth = useWindowDimensions().width - 2 * margin - axisWidth;
   const columnWidth = plotWidth / bars.length;
+  const hasDayBars = bars.every(({ range }) => range.from === range.to);
+  const touchAreas = listTouchAreas(
+    bars.flatMap((bar, index) => (isBarEmpty(bar) ? [] : [index])),
+    bars.length,
+    columnWidth,
+  );
+  const controlProps = { bars, currency, touchAreas };
 
   function scrubTo({ x }: { x: number }): void {
     setHasDragged(true);
@@ -110,11 +61,23 @@ export function BarChart({
   }
 
   function openBar(index: number): void {
-    if (hasDragged) return;
     onSelect(index);
     onOpen(bars[index]!);
   }
 
+  function openBarAt({ x }: { x: number }): void {
+    const area = touchAreas.find(
+      ({ left, width }) => x >= left && x < left + width,
+    );
+    if (area) openBar(area.index);
+  }
+
+  const dayTapGesture = Gesture.Tap()
+    .enabled(hasDayBars)
+    .maxDistance(DRAG_THRESHOLD)
+    .runOnJS(true)
+    .onStart(openBarAt)
+    .withTestId('dayTap');
   const scrubGesture = Gesture.Pan()
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
@@ -134,11 +97,14 @@ export function BarChart({
             backgroundColor: colors.primaryContainer,
           },
           // A day's column is narrower than its label.
-          bars.length > 12 && { bottom: labelHeight },
+          hasDayBars && { bottom: labelHeight },
         ]}
       />
       <AmountAxis scale={scale} currency={currency} />
-      <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+      <GestureDetector
+        gesture={Gesture.Race(scrubGesture, dayTapGesture)}
+        touchAction="pan-y"
+      >
         <View collapsable={false} style={styles.plot}>
           <BarShapes
             bars={bars}
@@ -146,13 +112,22 @@ export function BarChart({
             maxMinor={scale.maxMinor}
           />
           <DateAxis bars={bars} columnWidth={columnWidth} />
-          <BarButtons
-            bars={bars}
-            currency={currency}
-            columnWidth={columnWidth}
-            onPressIn={() => setHasDragged(false)}
-            onPress={openBar}
-          />
+          {hasDayBars ? (
+            <DaySlider
+              {...controlProps}
+              selectedIndex={selectedIndex}
+              onSelect={onSelect}
+              onOpen={openBar}
+            />
+          ) : (
+            <MonthButtons
+              {...controlProps}
+              onPressIn={() => setHasDragged(false)}
+              onOpen={(index) => {
+                if (!hasDragged) openBar(index);
+              }}
+            />
+          )}
         </View>
       </GestureDetector>
     </View>

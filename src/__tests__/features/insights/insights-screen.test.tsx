@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
   fireGestureHandler,
@@ -24,6 +24,15 @@ function openInsights(addMore, options) {
   });
 }
 
+/** The selection starts on Jan 15, the first day from today that has an amount. */
+function sendDayAction(actionName) {
+  return runAndFlush(() =>
+    fireEvent(screen.getByLabelText('Day'), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    }),
+  );
+}
+
 function addInsurance(database, fields) {
   return addBill(database, {
     name: 'Car insurance',
@@ -43,16 +52,28 @@ describe('the chart', () => {
   it('has a bar per day in a month', async () => {
     await openInsights();
     await press('Month', 'radio');
-    await press('Wed, Jan 20. Expenses $74.50, all planned');
+    await runAndFlush(() =>
+      fireGestureHandler(getByGestureTestId('dayTap'), [{ x: 2 }]),
+    );
     expect(
-      screen.getByRole('button', { name: /^Utilities, 100%/ }),
+      screen.getByRole('button', { name: /^Housing, 100%/ }),
     ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['increment', 'Wed, Jan 20. Expenses $74.50, all planned'],
+    ['decrement', 'Tue, Jan 5. Expenses $80.00, all paid'],
+  ])('skips empty days on a VoiceOver %s', async (actionName, text) => {
+    await openInsights();
+    await press('Month', 'radio');
+    await sendDayAction(actionName);
+    expect(screen.getByLabelText('Day')).toHaveAccessibilityValue({ text });
   });
 
   it('opens a day with only income on its income', async () => {
     await openInsights();
     await press('Month', 'radio');
-    await press(/^Fri, Jan 15\. Income/);
+    await sendDayAction('activate');
     expect(screen.getByRole('radio', { name: 'Income' })).toBeChecked();
   });
 
