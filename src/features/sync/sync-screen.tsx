@@ -1,5 +1,4 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/list-group';
 import { ListRow } from '../../components/list-row';
@@ -9,14 +8,13 @@ import { useFormatter } from '../../components/use-formatter';
 import { useSyncStatus } from '../../stores/sync-store';
 import { isSyncQuestion } from '../../sync/sync-status';
 import { BackUpRow } from '../backup/back-up-row';
+import { LastSyncedRow } from './last-synced-row';
 import { SyncStatusCard } from './sync-status-card';
 import { SyncSwitchRow } from './sync-switch-row';
-import { useLastSyncedText } from './use-last-synced-text';
 
 export function SyncScreen(): ReactElement {
   const { isEnabled, problem, pendingCount } = useSyncStatus();
   const { formatCount } = useFormatter();
-  const lastSyncedText = useLastSyncedText();
 
   return (
     <Screen title="iCloud sync">
@@ -28,13 +26,7 @@ export function SyncScreen(): ReactElement {
       )}
       <ListGroup footer="Bills, plans, payments and categories are stored, encrypted, in your private iCloud. Settings stay on each device. If two devices change the same item, the later change wins.">
         <SyncSwitchRow />
-        {isEnabled && (
-          <ListRow
-            label="Last synced"
-            leading={<SettingsBadge icon={RefreshCw} color="teal" />}
-            value={lastSyncedText ?? 'Not yet'}
-          />
-        )}
+        {isEnabled && <LastSyncedRow />}
         {isEnabled && problem && pendingCount > 0 && (
           <ListRow
             label="To upload"

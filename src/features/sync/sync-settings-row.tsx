@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/list-row';
 import { SettingsBadge } from '../../components/settings-badge';
 import { useSettings } from '../../stores/settings-store';
+import { LastSyncedRow } from './last-synced-row';
 import { SyncSwitchRow } from './sync-switch-row';
-import { useLastSyncedText } from './use-last-synced-text';
 import { useSyncSummary } from './use-sync-summary';
 
 /** For a `ListGroup`: the toggle with its status and, while sync is on, a row that opens the details. */
 export function SyncSettingsRow(): ReactElement {
   const isEnabled = useSettings((settings) => settings.syncEnabled);
   const { title, needsAttention } = useSyncSummary();
-  const lastSyncedText = useLastSyncedText();
   const openDetails = (): void => router.push('/settings/sync');
 
   return (
@@ -28,14 +26,7 @@ export function SyncSettingsRow(): ReactElement {
           onPress={openDetails}
         />
       )}
-      {isEnabled && !needsAttention && (
-        <ListRow
-          label="Last synced"
-          value={lastSyncedText ?? 'Not yet'}
-          leading={<SettingsBadge icon={RefreshCw} color="teal" />}
-          onPress={openDetails}
-        />
-      )}
+      {isEnabled && !needsAttention && <LastSyncedRow onPress={openDetails} />}
     </>
   );
 }
