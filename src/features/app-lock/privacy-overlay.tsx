@@ -15,6 +15,8 @@ export function PrivacyOverlay({
   const { colors } = useTheme();
   return (
     <View
+      role="dialog"
+      aria-label="Dueline"
       aria-modal
       testID="privacy-overlay"
       style={[
