@@ -4,7 +4,7 @@ import type { RecordByType, RecordType, Timestamp } from '../lib/records';
 import { isJsonObject, toCanonicalJson } from './canonical-json';
 
 /** Adding a field keeps this number. Changing the meaning of a field raises it. */
-export const PAYLOAD_VERSION = 1;
+const PAYLOAD_VERSION = 1;
 
 const envelopeSchema = z.object({
   version: z.int().positive(),

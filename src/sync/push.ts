@@ -12,7 +12,7 @@ import type { RunContext } from './run-context';
 import type { SyncProblem } from './sync-status';
 
 /** Half of CloudKit's limit, which leaves room for long records. */
-export const PUSH_BATCH_SIZE = 200;
+const PUSH_BATCH_SIZE = 200;
 
 /** Payments come last, so that a device that pulls them already has their schedule and its overrides. */
 const PUSH_ORDER: readonly RecordType[] = [

@@ -1,7 +1,7 @@
 import type { SyncState } from '../db/sync-state';
 import type { KeyValueStorage } from '../services/key-value-storage';
 
-export const SYNC_TOKEN_KEY = 'lastSyncToken';
+const SYNC_TOKEN_KEY = 'lastSyncToken';
 
 type TokenOwner = Pick<SyncState, 'databaseId' | 'pulledPageCount'>;
 

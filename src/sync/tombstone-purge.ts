@@ -17,7 +17,7 @@ import {
   getSeriesDate,
 } from '../lib/schedules/series';
 
-export const TOMBSTONE_RETENTION_DAYS = 90;
+const TOMBSTONE_RETENTION_DAYS = 90;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
