@@ -36,7 +36,8 @@ export function PeriodNavigator({
   onToday,
   disclosure,
 }: PeriodNavigatorProps): ReactElement {
-  const isDense = useIsNarrowWindow() && onToday !== undefined;
+  const isDense =
+    useIsNarrowWindow() && unit === 'month' && onToday !== undefined;
   const titleText = (
     <Text
       role={disclosure ? undefined : 'heading'}

@@ -5,6 +5,7 @@ import { Card } from '../../components/card';
 import { Chip, ChipRow } from '../../components/chip';
 import { DatePicker, type QuickDate } from '../../components/date-picker';
 import { useFormatter } from '../../components/use-formatter';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { addDays, type LocalDate } from '../../lib/local-date';
 import { useToday } from '../../stores/device-store';
 
@@ -30,6 +31,7 @@ export function PaymentDateChips({
 }: PaymentDateChipsProps): ReactElement {
   const today = useToday();
   const { formatDate } = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   const [isPickerShown, setIsPickerShown] = useState(false);
   const quickDates = listQuickDates(dueDate, today);
   const isOtherDate = quickDates.every(({ date }) => date !== value);
@@ -57,7 +59,7 @@ export function PaymentDateChips({
         ))}
         <Chip
           role="button"
-          icon={Calendar}
+          icon={isNarrow ? undefined : Calendar}
           label={isOtherDate ? formatDate(value, today) : 'Other day'}
           isSelected={isOtherDate}
           onPress={togglePicker}

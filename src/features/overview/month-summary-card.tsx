@@ -15,12 +15,15 @@ import { useToday } from '../../stores/device-store';
 import { useSettings } from '../../stores/settings-store';
 import { useOpenTotal } from './use-open-total';
 
-function useDescribeTotals(): (totals: readonly Money[]) => string {
+function useDescribeTotals(): (
+  totals: readonly Money[],
+  separator: string,
+) => string {
   const formatAmount = useFormatAmount();
-  return (totals) =>
+  return (totals, separator) =>
     totals
       .map(({ amountMinor, currency }) => formatAmount(amountMinor, currency))
-      .join(' and ');
+      .join(separator);
 }
 
 function PaydayPill({ payday }: { payday: Payday }): ReactElement {
@@ -37,7 +40,7 @@ function PaydayPill({ payday }: { payday: Payday }): ReactElement {
   return (
     <HeroPill
       icon={CalendarClock}
-      label={`${describeTotals(totals)} ${suffix}`}
+      label={`${describeTotals(totals, ' and ')} ${suffix}`}
       onPress={() =>
         openTotal(totals, { ...range, kind: 'expense', segment: 'projected' })
       }
@@ -76,7 +79,7 @@ export function MonthSummaryCard({
       label="Still due this month"
       amount={
         <Touchable
-          aria-label={`Still due, ${describeTotals(due)}`}
+          aria-label={`Still due, ${describeTotals(due, ', ')}`}
           onPress={() =>
             openTotal(due, { ...month, kind: 'expense', segment: 'projected' })
           }

@@ -7,11 +7,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/badge';
 import { CheckCircle } from '../../components/checkbox';
 import { EmptyState } from '../../components/empty-state';
+import { useIsLargeText } from '../../components/use-is-large-text';
 import { useTheme } from '../../components/use-theme';
 import { getEntryEditorRoute, getPlanEditorRoute } from '../../lib/routes';
 import { accentColors, radii, sizes, spacing } from '../../theme';
 
-/** In a shorter window the illustration would push the buttons under the tab bar. */
+/** In a shorter window, or with large text, the illustration would push the buttons under the tab bar. */
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 720;
 
 const ILLUSTRATION_ROWS = [
@@ -48,9 +49,10 @@ function Illustration(): ReactElement {
 
 export function OverviewEmptyState(): ReactElement {
   const { height } = useWindowDimensions();
+  const isCompact = useIsLargeText() || height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <EmptyState
-      illustration={height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration />}
+      illustration={!isCompact && <Illustration />}
       title="No bills yet"
       message="Add what you pay regularly and see what’s coming, month by month. It all stays on this device."
       action={{
