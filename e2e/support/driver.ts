@@ -34,7 +34,8 @@ const WAIT_FOR_STABLE_DOM = `new Promise((resolve) => {
   const restart = () => { clearTimeout(timer); timer = setTimeout(finish, 250); };
   const observer = new MutationObserver(restart);
   observer.observe(document.body, { subtree: true, childList: true, characterData: true });
-  restart();
+  // The page handles a media query change in the next frame.
+  requestAnimationFrame(restart);
   setTimeout(finish, 5000);
 })`;
 

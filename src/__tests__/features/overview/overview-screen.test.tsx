@@ -65,7 +65,7 @@ describe('headline figures', () => {
       },
     });
 
-    await press('Still due, $1,200.00 and €5.00');
+    await press('Still due, $1,200.00, €5.00');
     await app.answerDialog('Euro');
 
     expect(screen.getSearchParams()).toMatchObject({ currency: 'EUR' });
