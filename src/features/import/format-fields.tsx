@@ -77,7 +77,7 @@ export function FormatFields({
   return (
     <View>
       <SectionHeader title="Format" />
-      <ListGroup>
+      <ListGroup footer="The default currency is for rows that don’t name one.">
         {dateOrder && (
           <OptionField
             icon={CalendarDays}
@@ -118,7 +118,6 @@ export function FormatFields({
         <ListRow
           icon={Coins}
           label="Default currency"
-          subtitle="For rows that don’t name one"
           value={options.currency}
           onPress={() => setIsCurrencyPickerVisible(true)}
         />
