@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import type { Locator, Page } from 'playwright-core';
+import { createDriver } from './support/driver';
+import { runInPreview } from './support/open-preview';
+
+function locateRow(page: Page, name: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${name},`) }).first();
+}
+
+/** Drags `row` to the left with a finger, far enough to reveal its actions. */
+async function swipeLeft(row: Locator): Promise<void> {
+  const page = row.page();
+  await row.waitFor();
+  await createDriver(page).waitUntilIdle();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+  for (let distance = 0; distance <= 200; distance += 25) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width - 20 - distance, y: y + height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+}
+
+/** Swipe actions are hidden from the accessibility tree, so they are found by text beside their row. */
+function locateSwipeAction(row: Locator, label: string): Locator {
+  const page = row.page();
+  const container = page.locator('div', { has: row, hasText: label }).last();
+  return container.getByText(label, { exact: true });
+}
+
+for (const [label, expectedMessage] of [
+  ['Mark paid', 'Electricity marked paid'],
+  ['Skip', 'Electricity skipped'],
+] as const) {
+  test(`a swipe on a planned row offers ${label}`, () =>
+    runInPreview({ data: 'sample' }, async (page) => {
+      const row = locateRow(page, 'Electricity');
+      await swipeLeft(row);
+      await locateSwipeAction(row, label).tap();
+      await page.getByText(expectedMessage).waitFor();
+      await page.getByText('2 days overdue').waitFor({ state: 'hidden' });
+    }));
+}
+
+test('a swipe on a second row closes the first', () =>
+  runInPreview({ data: 'sample' }, async (page) => {
+    const firstRow = locateRow(page, 'Electricity');
+    await swipeLeft(firstRow);
+    await swipeLeft(locateRow(page, 'Gym'));
+    // A trial tap waits until the row is back under the pointer and takes touches again.
+    await firstRow.tap({ trial: true, position: { x: 20, y: 20 } });
+  }));
+
+test('Timeline opens at today', () =>
+  runInPreview({ data: 'sample', url: '/timeline' }, async (page) => {
+    const todayHeader = page.getByText('Today · Nothing due');
+    await todayHeader.waitFor();
+    await createDriver(page).waitUntilIdle();
+    const lastDay = page.getByRole('button', { name: /January 31/ });
+    const calendarEnd = (await lastDay.boundingBox())!;
+    const distance =
+      (await todayHeader.boundingBox())!.y - calendarEnd.y - calendarEnd.height;
+    assert(
+      distance > 0 && distance < 44,
+      `Today is ${distance} points below the calendar`,
+    );
+  }));
