@@ -37,7 +37,7 @@ export type Database = {
   erase(): Promise<void>;
   /** Fires after each commit that changed a record. Returns the unsubscribe function. */
   subscribe(listener: (event: CommitEvent) => void): () => void;
-  /** Defers the events of `sync` writes while `task` runs, then fires at most one. Calls must not overlap. */
+  /** Defers payment summaries and the events of `sync` writes while `task` runs, then fires at most one event. Calls must not overlap. */
   coalesceSyncEvents<Result>(task: () => Promise<Result>): Promise<Result>;
   createId(): string;
   close(): Promise<void>;
@@ -101,7 +101,11 @@ export function createDatabase({
     try {
       value = await runInTransaction(connection, async () => {
         const result = await task({ ...readSession, ...writer });
-        await refreshPaymentSummaries(connection, changes);
+        await refreshPaymentSummaries(
+          connection,
+          changes,
+          deferredEventCount !== null,
+        );
         return result;
       });
     } finally {
@@ -140,7 +144,13 @@ export function createDatabase({
       } finally {
         const hasDeferredEvents = deferredEventCount > 0;
         deferredEventCount = null;
-        if (hasDeferredEvents) emitCommitEvent('sync');
+        if (hasDeferredEvents) {
+          // An empty write stores the deferred summaries. If it fails, reads compute them until the next write.
+          await enqueueTask(() =>
+            commitTask(async () => undefined, 'sync'),
+          ).catch(() => undefined);
+          emitCommitEvent('sync');
+        }
       }
     },
     createId,

@@ -2,6 +2,7 @@ import { groupByKey } from '../lib/arrays';
 import type { OccurrenceOverride, Schedule } from '../lib/records';
 import { buildLedger, type Ledger } from '../lib/schedules/ledger';
 import {
+  addPaymentsToSummary,
   EMPTY_PAYMENT_SUMMARY,
   type PaymentSummary,
 } from '../lib/schedules/payment-summary';
@@ -11,7 +12,8 @@ import { selectRecords, selectRecordsByIds } from './tables';
 export type LedgerSource = {
   schedule: Schedule;
   overrides: OccurrenceOverride[];
-  summary: PaymentSummary;
+  /** Null when a pull has deferred it. */
+  summary: PaymentSummary | null;
 };
 
 export type LedgerCache = {
@@ -51,13 +53,32 @@ export async function selectLedgerSources(
   return schedules.map((schedule) => ({
     schedule,
     overrides: overridesById.get(schedule.id) ?? [],
-    summary: summaryById.get(schedule.id) ?? EMPTY_PAYMENT_SUMMARY,
+    summary: summaryById.get(schedule.id) ?? null,
   }));
 }
 
 async function selectScheduleIds(sql: SqlExecutor): Promise<string[]> {
   const rows = await sql.selectAll<{ id: string }>('SELECT id FROM schedules');
   return rows.map(({ id }) => id);
+}
+
+async function loadLedger(
+  sql: SqlExecutor,
+  { schedule, overrides, summary }: LedgerSource,
+): Promise<Ledger> {
+  const payments =
+    summary ??
+    addPaymentsToSummary(
+      EMPTY_PAYMENT_SUMMARY,
+      schedule,
+      await selectRecords(
+        sql,
+        'transaction',
+        'visible_transactions WHERE scheduleId = ?',
+        [schedule.id],
+      ),
+    );
+  return buildLedger(schedule, overrides, payments);
 }
 
 /** Nearly every screen projects all schedules, so their ledgers stay in memory and only changed ones reload. */
@@ -72,11 +93,8 @@ export function createLedgerCache(sql: SqlExecutor): LedgerCache {
       if (ids.length > 0) {
         const sources = await selectLedgerSources(sql, ids);
         for (const id of ids) ledgerById.delete(id);
-        for (const { schedule, overrides, summary } of sources) {
-          ledgerById.set(
-            schedule.id,
-            buildLedger(schedule, overrides, summary),
-          );
+        for (const source of sources) {
+          ledgerById.set(source.schedule.id, await loadLedger(sql, source));
         }
       }
       staleIds = new Set();

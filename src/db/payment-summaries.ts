@@ -45,50 +45,68 @@ export function selectAllPayments(
   );
 }
 
-async function resetDerivedState(
+function deleteSummaries(
   sql: SqlExecutor,
   scheduleIds: readonly string[],
 ): Promise<void> {
-  const parameters = [JSON.stringify(scheduleIds)];
-  await sql.run(
+  return sql.run(
     `DELETE FROM payment_summaries WHERE scheduleId IN ${JSON_LIST}`,
-    parameters,
-  );
-  await sql.run(
-    `UPDATE transactions SET isIgnored = 0 WHERE isIgnored = 1 AND scheduleId IN ${JSON_LIST}`,
-    parameters,
+    [JSON.stringify(scheduleIds)],
   );
 }
 
-/** Brings `payment_summaries` and `transactions.isIgnored` up to date, in the write that made `changes`. */
+async function selectDeferredScheduleIds(sql: SqlExecutor): Promise<string[]> {
+  const rows = await sql.selectAll<{ id: string }>(
+    'SELECT id FROM schedules WHERE id NOT IN (SELECT scheduleId FROM payment_summaries)',
+  );
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Brings `payment_summaries` and `transactions.isIgnored` up to date, in the write that made `changes`.
+ * `isDeferred` only deletes the affected summaries, and the next call without it rebuilds them. A pull
+ * delivers payments in random order, so rewriting the fragmented ranges on every page would take quadratic time.
+ */
 export async function refreshPaymentSummaries(
   sql: SqlExecutor,
   changes: readonly RecordChange[],
+  isDeferred: boolean,
 ): Promise<void> {
   const { rebuiltIds, addedPaymentsById } = classifyChanges(changes);
+  if (!isDeferred) {
+    for (const id of await selectDeferredScheduleIds(sql)) rebuiltIds.add(id);
+  }
   const affectedIds = [
     ...new Set([...rebuiltIds, ...addedPaymentsById.keys()]),
   ];
   if (affectedIds.length === 0) return;
-  if (rebuiltIds.size > 0) await resetDerivedState(sql, [...rebuiltIds]);
+
+  await deleteSummaries(sql, isDeferred ? affectedIds : [...rebuiltIds]);
+  await sql.run(
+    `UPDATE transactions SET isIgnored = 0 WHERE isIgnored = 1 AND scheduleId IN ${JSON_LIST}`,
+    [JSON.stringify([...rebuiltIds])],
+  );
 
   const summaryRows: string[][] = [];
   const ignoredIds: string[] = [];
   for (const source of await selectLedgerSources(sql, affectedIds)) {
     const { schedule, overrides } = source;
-    const isRebuilt = rebuiltIds.has(schedule.id);
-    const payments = isRebuilt
+    const payments = rebuiltIds.has(schedule.id)
       ? await selectAllPayments(sql, schedule.id)
       : addedPaymentsById.get(schedule.id)!;
 
     const countedPayments: Transaction[] = [];
     for (const payment of payments) {
-      if (isPaymentIgnored(payment, schedule, overrides))
+      if (isPaymentIgnored(payment, schedule, overrides)) {
         ignoredIds.push(payment.id);
-      else countedPayments.push(payment);
+      } else {
+        countedPayments.push(payment);
+      }
     }
+    if (isDeferred) continue;
+
     const summary = addPaymentsToSummary(
-      isRebuilt ? EMPTY_PAYMENT_SUMMARY : source.summary,
+      source.summary ?? EMPTY_PAYMENT_SUMMARY,
       schedule,
       countedPayments,
     );

@@ -6,6 +6,7 @@ import { undoChanges } from '../../db/undo';
 import { DEFAULT_CATEGORIES } from '../../lib/default-categories';
 import { RECORD_SCHEMAS } from '../../lib/record-schemas';
 import { RECORD_TYPES } from '../../lib/records';
+import { buildPaymentDraft } from '../../lib/schedules/drafts';
 import {
   addBill,
   addTransaction,
@@ -116,4 +117,46 @@ it('keeps only the default categories after an erase', async () => {
       categories: await selectRecords(session, 'category'),
     })),
   ).toEqual({ ledgers: [], transactions: [], categories: DEFAULT_CATEGORIES });
+});
+
+describe('a payment that arrives during a pull', () => {
+  let scheduleId;
+  beforeEach(async () => {
+    scheduleId = await addBill(database);
+  });
+
+  async function storeRemotePayment() {
+    const { schedule } = await readLedger(database, scheduleId);
+    const fields = {
+      occurrenceDate: '2027-01-01',
+      date: TODAY,
+      amountMinor: 5,
+      createdVia: 'markPaid',
+    };
+    const payment = {
+      ...buildPaymentDraft(schedule, fields),
+      updatedAt: schedule.updatedAt,
+    };
+    await database.write(
+      (session) => session.storeRemoteVersions('transaction', [payment]),
+      'sync',
+    );
+  }
+
+  it('is in the ledger before the pull ends', async () => {
+    const ledger = await database.coalesceSyncEvents(async () => {
+      await storeRemotePayment();
+      return readLedger(database, scheduleId);
+    });
+    expect(ledger.payments.paidMinor).toBe(5);
+  });
+
+  it('is in the stored summary once the pull ends', async () => {
+    await database.coalesceSyncEvents(storeRemotePayment);
+    expect(
+      await selectRows(
+        "SELECT summary ->> 'paidMinor' AS paidMinor FROM payment_summaries",
+      ),
+    ).toEqual([{ paidMinor: 5 }]);
+  });
 });
