@@ -4,6 +4,9 @@ import type { Locator, Page } from 'playwright-core';
 import { createDriver } from './support/driver';
 import { runInPreview } from './support/open-preview';
 
+/** About three screens of rows. The year of the large data set has thousands. */
+const MAX_MOUNTED_ROW_COUNT = 45;
+
 function locateRow(page: Page, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name},`) }).first();
 }
@@ -32,6 +35,14 @@ function locateSwipeAction(row: Locator, label: string): Locator {
   const page = row.page();
   const container = page.locator('div', { has: row, hasText: label }).last();
   return container.getByText(label, { exact: true });
+}
+
+async function assertFewRowsMounted(page: Page): Promise<void> {
+  const rows = page.locator('[role="button"][aria-label*="$"]');
+  await rows.nth(3).waitFor();
+  await createDriver(page).waitUntilIdle();
+  const rowCount = await rows.count();
+  assert(rowCount <= MAX_MOUNTED_ROW_COUNT, `${rowCount} rows are mounted`);
 }
 
 for (const [label, expectedMessage] of [
@@ -70,4 +81,16 @@ test('Timeline opens at today', () =>
       distance > 0 && distance < 44,
       `Today is ${distance} points below the calendar`,
     );
+  }));
+
+test('Overview and a year of Timeline mount only the rows near the screen', () =>
+  runInPreview({ data: 'large' }, async (page) => {
+    const { tap, scrollBy, reloadAt } = createDriver(page);
+    await assertFewRowsMounted(page);
+
+    await reloadAt('/timeline');
+    await tap('Year');
+    await assertFewRowsMounted(page);
+    await scrollBy(20_000);
+    await assertFewRowsMounted(page);
   }));
