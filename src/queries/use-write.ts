@@ -73,6 +73,7 @@ function useReportedWrite(): Write {
         showToast({
           message,
           tone: 'success',
+          recordId: changeSet.changes[0]?.id,
           action: hasUndo ? { label: 'Undo', onPress: undoWrite } : undefined,
         });
       }

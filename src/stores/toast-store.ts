@@ -6,6 +6,8 @@ export type ToastRequest = {
   message: string;
   tone?: 'success' | 'error';
   action?: { label: string; onPress(): void };
+  /** The first record that the announced write changed. Its row animates into place. */
+  recordId?: string;
 };
 
 export type Toast = ToastRequest & { id: number };
@@ -55,6 +57,10 @@ function useToastState<Value>(selector: (state: ToastState) => Value): Value {
 
 export function useToast(): Toast | null {
   return useToastState((state) => state.toast);
+}
+
+export function useIsToastRecord(id: string): boolean {
+  return useToastState((state) => state.toast?.recordId === id);
 }
 
 export function useToastClearanceHeight(): number | undefined {

@@ -7,6 +7,7 @@ import type { TransactionSummary } from '../../lib/transaction-summary';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useToday } from '../../stores/device-store';
 import { joinLabels, LABELS_BY_KIND } from './entry-labels';
+import { SettleTransition } from './settle-transition';
 
 type TransactionRowProps = {
   transaction: TransactionSummary;
@@ -33,16 +34,18 @@ export function TransactionRow({
   )?.name;
 
   return (
-    <EntryRow
-      variant={variant}
-      category={category}
-      title={name}
-      subtitle={joinLabels([
-        showsDate ? formatDayLabel(date, today) : LABELS_BY_KIND[kind].paid,
-        categoryName ?? null,
-      ])}
-      amount={{ amountMinor, currency, kind }}
-      onPress={() => router.navigate(getTransactionRoute(id))}
-    />
+    <SettleTransition recordId={id}>
+      <EntryRow
+        variant={variant}
+        category={category}
+        title={name}
+        subtitle={joinLabels([
+          showsDate ? formatDayLabel(date, today) : LABELS_BY_KIND[kind].paid,
+          categoryName ?? null,
+        ])}
+        amount={{ amountMinor, currency, kind }}
+        onPress={() => router.navigate(getTransactionRoute(id))}
+      />
+    </SettleTransition>
   );
 }
