@@ -23,6 +23,13 @@ const sharedConfig = {
 module.exports = {
   // The first render in a file compiles every route.
   testTimeout: 300_000,
+  // Each file leaves its modules in memory, so a worker restarts once it has grown this large.
+  workerIdleMemoryLimit: '1500MB',
+  collectCoverageFrom: ['{app,src}/**/*.{ts,tsx}', '!src/__tests__/**'],
+  coverageReporters: ['text-summary'],
+  coverageThreshold: {
+    global: { statements: 95.5, branches: 92, functions: 93, lines: 96 },
+  },
   projects: [
     {
       // *.test.ts: rules, SQL and sync. These run without React Native and start at once.
