@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Page } from 'playwright-core';
 import { listScenes } from './scenes';
-import { createDriver } from './support/driver';
+import { createDriver, type Driver } from './support/driver';
 import { runInPreview } from './support/open-preview';
 
 const AXE_OPTIONS: axe.RunOptions = {
@@ -46,6 +46,16 @@ async function listViolations(page: Page): Promise<string[]> {
   return descriptions;
 }
 
+/** axe reads the page over many frames, so one that is still rendering can show colours from two states. */
+async function listLastingViolations({
+  page,
+  waitUntilIdle,
+}: Driver): Promise<string[]> {
+  if ((await listViolations(page)).length === 0) return [];
+  await waitUntilIdle();
+  return listViolations(page);
+}
+
 for (const scene of listScenes(process.env.SCENES?.split(',') ?? [])) {
   test(`${scene.name} has no accessibility violation`, () =>
     runInPreview(scene.options ?? {}, async (page) => {
@@ -55,9 +65,8 @@ for (const scene of listScenes(process.env.SCENES?.split(',') ?? [])) {
         ...driver,
         async capture(stateName) {
           for (const colorScheme of ['dark', 'light'] as const) {
-            await page.emulateMedia({ colorScheme });
-            await driver.waitUntilIdle();
-            const found = await listViolations(page);
+            await driver.setColorScheme(colorScheme);
+            const found = await listLastingViolations(driver);
             violations.push(
               ...found.map((text) => `${stateName}, ${colorScheme}: ${text}`),
             );

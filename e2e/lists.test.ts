@@ -6,6 +6,7 @@ import { runInPreview } from './support/open-preview';
 
 /** About three screens of rows. The year of the large data set has thousands. */
 const MAX_MOUNTED_ROW_COUNT = 45;
+const SWIPE_PAUSE_MILLISECONDS = 700;
 
 function locateRow(page: Page, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name},`) }).first();
@@ -24,10 +25,13 @@ async function swipeLeft(row: Locator): Promise<void> {
       touchPoints: [{ x: x + width - 20 - distance, y: y + height / 2 }],
     });
   }
+  // A finger that lifts while moving starts a fling, and Chromium discards the tap that stops one.
+  await page.waitForTimeout(SWIPE_PAUSE_MILLISECONDS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
   });
+  await page.waitForTimeout(SWIPE_PAUSE_MILLISECONDS);
 }
 
 /** Swipe actions are hidden from the accessibility tree, so they are found by text beside their row. */

@@ -164,7 +164,7 @@ test('a new user enters a household and follows it for three months', (context) 
     await context.test('January leaves out what is already paid', async () => {
       await tap('Back');
       // 40 + 9.99 + 15.99 + 50 + 412.37
-      await waitForButton(driver, 'Still due, $528.35 and €29.90');
+      await waitForButton(driver, 'Still due, $528.35, €29.90');
     });
 
     await context.test(
@@ -172,7 +172,7 @@ test('a new user enters a household and follows it for three months', (context) 
       async () => {
         await reloadAt('/?today=2027-02-10');
         // 1,200 + 100 + 40 + 9.99 + 15.99 + 2 × 50 + 412.37
-        await waitForButton(driver, 'Still due, $1,878.35 and €29.90');
+        await waitForButton(driver, 'Still due, $1,878.35, €29.90');
       },
     );
 
@@ -193,7 +193,7 @@ test('a new user enters a household and follows it for three months', (context) 
       async () => {
         await reloadAt('/?today=2027-03-10');
         // 1,200 + 640 + 113.33 + 9.99 + 17.99 + 412.37
-        await waitForButton(driver, 'Still due, $2,393.68 and €29.90');
+        await waitForButton(driver, 'Still due, $2,393.68, €29.90');
       },
     );
 

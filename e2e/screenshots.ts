@@ -29,8 +29,7 @@ function captureScene(
         ...driver,
         async capture(stateName) {
           for (const colorScheme of ['dark', 'light'] as const) {
-            await page.emulateMedia({ colorScheme });
-            await driver.waitUntilIdle();
+            await driver.setColorScheme(colorScheme);
             const fileName = `${scene.name}.${stateName}.${colorScheme}.png`;
             await page.screenshot({
               path: path.join(OUTPUT_DIRECTORY, deviceName, fileName),

@@ -16,6 +16,7 @@ export type Driver = {
   /** Reloads the app at `url`. Stored data stays. */
   reloadAt(url: string): Promise<void>;
   waitUntilIdle(): Promise<void>;
+  setColorScheme(colorScheme: 'light' | 'dark'): Promise<void>;
 };
 
 const CONTROL_ROLES = [
@@ -114,6 +115,14 @@ export function createDriver(page: Page): Driver {
         mimeType: 'text/plain',
         buffer: Buffer.from(content),
       });
+    },
+    async setColorScheme(colorScheme) {
+      await page.emulateMedia({ colorScheme });
+      // The page learns of the change only at its next frame.
+      await page.evaluate(
+        'new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
+      );
+      await waitUntilIdle();
     },
     async reloadAt(url) {
       await page.goto(url);
