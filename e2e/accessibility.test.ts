@@ -46,13 +46,15 @@ async function listViolations(page: Page): Promise<string[]> {
   return descriptions;
 }
 
-/** axe reads the page over many frames, so one that is still rendering can show colours from two states. */
-async function listLastingViolations({
-  page,
-  waitUntilIdle,
-}: Driver): Promise<string[]> {
+/** A page that rendered during the change of scheme can mix both, so a violation must survive a second change. */
+async function listViolationsInScheme(
+  { page, setColorScheme }: Driver,
+  colorScheme: 'light' | 'dark',
+): Promise<string[]> {
+  await setColorScheme(colorScheme);
   if ((await listViolations(page)).length === 0) return [];
-  await waitUntilIdle();
+  await setColorScheme(colorScheme === 'dark' ? 'light' : 'dark');
+  await setColorScheme(colorScheme);
   return listViolations(page);
 }
 
@@ -65,8 +67,7 @@ for (const scene of listScenes(process.env.SCENES?.split(',') ?? [])) {
         ...driver,
         async capture(stateName) {
           for (const colorScheme of ['dark', 'light'] as const) {
-            await driver.setColorScheme(colorScheme);
-            const found = await listLastingViolations(driver);
+            const found = await listViolationsInScheme(driver, colorScheme);
             violations.push(
               ...found.map((text) => `${stateName}, ${colorScheme}: ${text}`),
             );

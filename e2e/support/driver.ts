@@ -117,6 +117,8 @@ export function createDriver(page: Page): Driver {
       });
     },
     async setColorScheme(colorScheme) {
+      // Chromium drops the change event when a render reads the media query before the next frame.
+      await waitUntilIdle();
       await page.emulateMedia({ colorScheme });
       // The page learns of the change only at its next frame.
       await page.evaluate(
