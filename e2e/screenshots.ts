@@ -14,6 +14,7 @@ const DEVICES: Record<string, OpenPreviewOptions> = {
   393: { width: 393, height: 852, insets: '59,34' },
   430: { width: 430, height: 932, insets: '59,34' },
   ipad: { width: 820, height: 1180, insets: '24,20' },
+  'large-text': { width: 393, height: 852, insets: '59,34', fontScale: 2 },
 };
 
 function captureScene(

@@ -31,6 +31,7 @@ function DialogButtonView({
       ]}
     >
       <Text
+        allowFontScaling={false}
         style={{
           textAlign: 'center',
           fontSize: isAlert ? 17 : 19,
@@ -54,9 +55,18 @@ function DialogHeader({ dialog }: DialogProps): ReactElement | null {
   return (
     <View style={[styles.header, { backgroundColor: colors.material }]}>
       {!!title && (
-        <Text style={[styles.title, { color, fontSize }]}>{title}</Text>
+        <Text
+          allowFontScaling={false}
+          style={[styles.title, { color, fontSize }]}
+        >
+          {title}
+        </Text>
       )}
-      {!!message && <Text style={[styles.message, { color }]}>{message}</Text>}
+      {!!message && (
+        <Text allowFontScaling={false} style={[styles.message, { color }]}>
+          {message}
+        </Text>
+      )}
     </View>
   );
 }

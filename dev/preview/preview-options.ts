@@ -18,6 +18,7 @@ const optionsSchema = z.object({
     .string()
     .regex(/^\d+,\d+$/)
     .default('0,0'),
+  fontScale: z.coerce.number().min(0.8).max(3.6).default(1),
   notifications: z.enum(['undetermined', 'granted', 'denied']).optional(),
   biometrics: z
     .enum(['faceId', 'touchId', 'passcode', 'none'])

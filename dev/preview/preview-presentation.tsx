@@ -9,6 +9,7 @@ import type { Presentation } from '../../src/features/app-shell/presentation';
 import type { FakeNotifications } from '../notifications.fake';
 import { DialogHost } from './dialog-host';
 import type { DialogQueue } from './dialog-queue';
+import { SCALE_VARIABLE } from './dynamic-type';
 import { NotificationBanner } from './notification-banner';
 import { PreviewSheet, previewSheetOptions } from './preview-sheet';
 
@@ -22,6 +23,11 @@ function PreviewOverlay({ children }: WindowOverlayProps): ReactElement {
 const TEXT_INPUT_CSS = `
   textarea { field-sizing: content; }
   ::selection { background: color-mix(in srgb, currentColor 20%, transparent); }
+`;
+
+// As on iOS, the navigation bar truncates its title between the buttons, and does not scale it.
+const HEADER_TITLE_CSS = `
+  h1[aria-level="1"] { max-width: calc(100vw - 144px); ${SCALE_VARIABLE}: 1; }
 `;
 
 const overlayContainer = { Container: PreviewOverlay };
@@ -51,7 +57,7 @@ export function createPreviewPresentation({
         <OverlayContainerContext value={overlayContainer}>
           {children}
         </OverlayContainerContext>
-        <style>{TEXT_INPUT_CSS}</style>
+        <style>{TEXT_INPUT_CSS + HEADER_TITLE_CSS}</style>
         <NotificationBanner notifications={notifications} />
         <DialogHost queue={dialogQueue} />
       </SafeAreaInsetsContext>

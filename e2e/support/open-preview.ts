@@ -48,7 +48,8 @@ export async function openPreview({
     ...previewOptions,
   };
   for (const [name, value] of Object.entries(parameters)) {
-    if (!pageUrl.searchParams.has(name)) pageUrl.searchParams.set(name, value);
+    if (!pageUrl.searchParams.has(name))
+      pageUrl.searchParams.set(name, String(value));
   }
 
   const browser = sharedBrowser ?? (await launchChromium());
