@@ -37,6 +37,11 @@ export function toAsciiDigits(text: string): string {
   });
 }
 
+/** `1.200` and `1,200` are 1200 in one convention and 1.2 in the other. */
+export function isAmbiguousNumber(number: string): boolean {
+  return /^[1-9]\d{0,2}[.,]\d{3}$/.test(number);
+}
+
 /** The index of the decimal separator in `text`, or -1 when every separator groups digits. */
 function findDecimalIndex(text: string, decimalSeparator: string): number {
   if (text.includes(ARABIC_DECIMAL_SEPARATOR)) {
@@ -48,8 +53,9 @@ function findDecimalIndex(text: string, decimalSeparator: string): number {
   const separator = text.charAt(lastIndex);
   if (text.indexOf(separator) !== lastIndex) return -1;
 
-  const isAmbiguous = /^[1-9]\d{0,2}[.,]\d{3}$/.test(text);
-  return isAmbiguous && separator !== decimalSeparator ? -1 : lastIndex;
+  const groupsDigits =
+    isAmbiguousNumber(text) && separator !== decimalSeparator;
+  return groupsDigits ? -1 : lastIndex;
 }
 
 /** Splits an unsigned number into digit strings. Returns null when `text` is not a number. */

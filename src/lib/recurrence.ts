@@ -26,7 +26,7 @@ export type RecurrenceRule = RecurrencePattern & {
   occurrenceCount: number | null;
 };
 
-/** The endless dates of a pattern. Both methods compute from the start date, without iterating. */
+/** The unbounded dates of a pattern. Both methods compute from the start date, without iterating. */
 export type DateSequence = {
   getDate(index: number): LocalDate;
   countDatesBefore(date: LocalDate): number;

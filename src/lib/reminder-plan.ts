@@ -15,7 +15,7 @@ import {
 import { listEarliestOccurrences } from './schedules/projection';
 
 /** iOS keeps 64 pending notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 export const REMINDER_HOUR = 9;
 
 export type Reminder = {

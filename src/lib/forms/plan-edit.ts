@@ -91,15 +91,17 @@ function createEditedCountSchema(count: number): z.ZodType<number, string> {
   );
 }
 
-function runsPastCalendar({ schedule, series }: Ledger): boolean {
+function exceedsMaxDate({ schedule, series }: Ledger): boolean {
   const hasOpenPause = schedule.pauses.some(({ until }) => until === null);
   return !hasOpenPause && series.length < (schedule.occurrenceCount ?? 0);
 }
 
+/** `openedOn` is the `today` that `toPlanInput` had, so that a due date which has passed since does not read as an edit. */
 export function createPlanEditSchema(
   { ledger, payments }: SavedPlan,
   input: PlanTermsInput,
   formContext: PlanFormContext,
+  openedOn: LocalDate = formContext.today,
 ): z.ZodType<PlanEdit> {
   const { schedule } = ledger;
   const { currency } = input;
@@ -126,7 +128,7 @@ export function createPlanEditSchema(
       revision.installments = { totalMinor, paymentCount };
     }
 
-    const dueDates = getCurrentDueDates(ledger, today);
+    const dueDates = getCurrentDueDates(ledger, openedOn);
     if (hasDateChange(dueDates, fields)) {
       const effectiveDate =
         input.effectiveDate ?? getDefaultEffectiveDate(ledger, today, true);
@@ -141,7 +143,7 @@ export function createPlanEditSchema(
       const message = REVISION_ERROR_MESSAGES[result.reason];
       return rejectField(context, FIELD_BY_REASON[result.reason], message);
     }
-    return runsPastCalendar(result.ledger)
+    return exceedsMaxDate(result.ledger)
       ? rejectField(context, 'paymentCount', PAST_CALENDAR_MESSAGE)
       : { ledger: result.ledger, revision };
   });

@@ -41,10 +41,7 @@ export function describeMonthDay(day: number): string {
 }
 
 /** "second Tuesday", "last Friday". */
-export function describeMonthWeekday({
-  ordinal,
-  weekday,
-}: MonthWeekday): string {
+function describeMonthWeekday({ ordinal, weekday }: MonthWeekday): string {
   return `${ORDINAL_NAMES[ordinal - 1] ?? 'last'} ${WEEKDAY_NAMES[weekday]}`;
 }
 

@@ -31,7 +31,7 @@ export type Occurrence = {
 
 type Settlement = 'unpaid' | 'paid' | 'skipped';
 
-export const PROJECTION_MONTH_COUNT = 60;
+const PROJECTION_MONTH_COUNT = 60;
 
 const SATURDAY = 6;
 const SUNDAY = 0;

@@ -31,7 +31,7 @@ export type Series = {
 
 const MAX_WEEKEND_SHIFT_DAYS = 2;
 
-function cutOutPauses(window: TermWindow, pauses: Pause[]): TermWindow[] {
+function subtractPauses(window: TermWindow, pauses: Pause[]): TermWindow[] {
   const windows: TermWindow[] = [];
   let from = window.from;
   for (const pause of pauses) {
@@ -47,7 +47,7 @@ export function buildSeries(schedule: Draft<Schedule>): Series {
   const endBound = schedule.endDate ? addDays(schedule.endDate, 1) : MAX_DATE;
   const maxLength = schedule.occurrenceCount ?? Infinity;
   const windows = listTermWindows(schedule).flatMap((window) =>
-    cutOutPauses(window, schedule.pauses),
+    subtractPauses(window, schedule.pauses),
   );
 
   const segments: Segment[] = [];
