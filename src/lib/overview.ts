@@ -4,6 +4,7 @@ import {
   compareDates,
   type DateRange,
   getEarlierDate,
+  getLaterDate,
   getMonthRange,
   type LocalDate,
   MAX_DATE,
@@ -23,7 +24,6 @@ import {
   projectOccurrences,
 } from './schedules/projection';
 import {
-  findNextUnpaidOccurrence,
   getScheduleProgress,
   getScheduleStatus,
   type ScheduleProgress,
@@ -116,26 +116,37 @@ function findPaydayDate(
   );
 }
 
+/** `projected` covers at least the days from today to `date`. */
 function buildPayday(
-  expenseLedgers: readonly Ledger[],
   date: LocalDate,
-  today: LocalDate,
+  overdue: readonly LateEntry[],
+  projected: readonly Occurrence[],
   preferredCurrency: CurrencyCode,
 ): Payday {
-  const amounts: Money[] = [];
-  let from = addDays(date, -1);
-  for (const ledger of expenseLedgers) {
-    const { count, amountMinor } = sumUnpaidBefore(ledger, date);
-    const oldest =
-      count > 0 && findNextUnpaidOccurrence(ledger, MIN_DATE, today);
-    if (!oldest) continue;
-    amounts.push({ currency: ledger.schedule.currency, amountMinor });
-    from = getEarlierDate(from, oldest.date);
-  }
+  const to = addDays(date, -1);
+  const due = projected.filter(
+    (occurrence) =>
+      occurrence.schedule.kind === 'expense' &&
+      occurrence.state === 'due' &&
+      occurrence.date <= to,
+  );
+  const amounts = [
+    ...overdue.map(({ occurrence, backlog }) => ({
+      currency: occurrence.schedule.currency,
+      amountMinor: (backlog ?? occurrence).amountMinor,
+    })),
+    ...due.map(({ schedule: { currency }, amountMinor }) => ({
+      currency,
+      amountMinor,
+    })),
+  ];
+  const from =
+    overdue[0]?.occurrence.date ??
+    due.map((occurrence) => occurrence.date).reduce(getEarlierDate, to);
   return {
     date,
     totals: sumByCurrency(amounts, preferredCurrency),
-    range: { from, to: addDays(date, -1) },
+    range: { from, to },
   };
 }
 
@@ -170,9 +181,15 @@ export function buildOverview(
   preferredCurrency: CurrencyCode,
 ): Overview {
   const month = getMonthRange(today);
-  const expenseLedgers = filterByKind(ledgers, 'expense');
   const incomeLedgers = filterByKind(ledgers, 'income');
+  const overdue = listLateEntries(filterByKind(ledgers, 'expense'), today);
   const paydayDate = findPaydayDate(incomeLedgers, today);
+  // One projection serves the month's totals and the payday's.
+  const projected = projectOccurrences(
+    ledgers,
+    { from: month.from, to: getLaterDate(month.to, paydayDate ?? today) },
+    today,
+  );
 
   return {
     month,
@@ -180,14 +197,14 @@ export function buildOverview(
     hasTransactions,
     totals: sumPeriod(
       transactionTotals,
-      projectOccurrences(ledgers, month, today),
+      projected.filter(({ date }) => date <= month.to),
       preferredCurrency,
     ),
     payday:
       paydayDate === null
         ? null
-        : buildPayday(expenseLedgers, paydayDate, today, preferredCurrency),
-    overdue: listLateEntries(expenseLedgers, today),
+        : buildPayday(paydayDate, overdue, projected, preferredCurrency),
+    overdue,
     lateIncome: listLateEntries(incomeLedgers, today),
     upcoming: listEarliestOccurrences(
       ledgers,

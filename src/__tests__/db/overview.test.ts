@@ -189,6 +189,34 @@ describe('payday', () => {
     });
   });
 
+  it('includes the bills of next month that are due before it', async () => {
+    await addSalary('2027-02-10');
+    await addBill(database, { startDate: '2027-02-01', amountMinor: 9600 });
+
+    expect((await loadOverview()).payday).toMatchObject({
+      totals: toDollars(9600),
+      range: { from: '2027-02-01', to: '2027-02-09' },
+    });
+  });
+
+  it("adds nothing from next month to this month's totals", async () => {
+    await addSalary('2027-02-10');
+    await addBill(database, { startDate: '2027-02-01', amountMinor: 9600 });
+
+    expect((await loadOverview()).totals).toEqual({
+      paid: [],
+      due: [],
+      income: [],
+    });
+  });
+
+  it('includes every occurrence of a collapsed backlog', async () => {
+    await addSalary('2027-01-15');
+    await addBill(database, { startDate: '2026-08-01', amountMinor: 1000 });
+
+    expect((await loadOverview()).payday.totals).toEqual(toDollars(6000));
+  });
+
   it('is the following one on a payday', async () => {
     await addSalary(TODAY);
 
