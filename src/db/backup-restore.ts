@@ -2,7 +2,7 @@ import { groupByKey, splitIntoChunks, sumNumbers } from '../lib/arrays';
 import { type Backup, MAX_BACKUP_BYTE_COUNT } from '../lib/backup-format';
 import { parseBackup, type ParseBackupResult } from '../lib/backup-parser';
 import { UNCATEGORIZED_ID } from '../lib/default-categories';
-import type { LocalDate } from '../lib/local-date';
+import { compareDates, type LocalDate } from '../lib/local-date';
 import {
   type Draft,
   RECORD_TYPES,
@@ -117,7 +117,10 @@ export function restoreBackup(
     const repostedDrafts = await selectRepostedDrafts(session, backup, today);
     const draftsByType: DraftsByType = {
       ...entries,
-      transaction: [...entries.transaction, ...repostedDrafts],
+      // In date order, each insert lands near the previous one in every index that includes a date.
+      transaction: [...entries.transaction, ...repostedDrafts].sort(
+        (left, right) => compareDates(left.date, right.date),
+      ),
     };
 
     const totalCount = sumNumbers(

@@ -16,16 +16,15 @@ const IS_PUSHABLE = `NOT EXISTS (
   WHERE preserved.recordType = sync_queue.recordType AND preserved.id = sync_queue.id AND NOT preserved.isReadable
 )`;
 
-/** The next `limit` ids after `afterId`, ascending. */
+/** Transactions come by date, so that each page that another device pulls touches few pages of its indexes. */
 export async function selectPushableIds(
   sql: SqlExecutor,
   recordType: RecordType,
-  afterId: string,
-  limit: number,
 ): Promise<string[]> {
   const rows = await sql.selectAll<{ id: string }>(
-    `SELECT id FROM sync_queue WHERE recordType = ? AND id > ? AND ${IS_PUSHABLE} ORDER BY id LIMIT ?`,
-    [recordType, afterId, limit],
+    `SELECT id FROM sync_queue LEFT JOIN transactions USING (id)
+     WHERE recordType = ? AND ${IS_PUSHABLE} ORDER BY date, id`,
+    [recordType],
   );
   return rows.map(({ id }) => id);
 }

@@ -1,9 +1,7 @@
-import {
-  countPushableEntries,
-  deleteQueueEntries,
-  selectPushableIds,
-} from '../db/sync-queue';
+import type { SqlExecutor } from '../db/sql';
+import { deleteQueueEntries, selectPushableIds } from '../db/sync-queue';
 import { selectSyncState, updateSyncState } from '../db/sync-state';
+import { splitIntoChunks, sumNumbers } from '../lib/arrays';
 import type { RecordType } from '../lib/records';
 import type { SyncFailure, SyncRecord } from '../services/sync-store';
 import { verifyAccount } from './account';
@@ -26,6 +24,8 @@ const PUSH_ORDER: readonly RecordType[] = [
 function isRecordSpecific({ reason }: SyncFailure): boolean {
   return reason === 'unexpected' || reason === 'limitExceeded';
 }
+
+type Batch = { recordType: RecordType; ids: string[] };
 
 type BatchResult = { failure: SyncFailure | null; canContinue: boolean };
 
@@ -77,48 +77,41 @@ async function pushHalves(
   return { ...second, failure: second.failure ?? first.failure };
 }
 
-/** The next batch of the queue, ascending by id. */
-function readBatch(
-  { database }: RunContext,
-  recordType: RecordType,
-  afterId: string,
-): Promise<SyncRecord[]> {
-  return database.read(async (session) => {
-    const ids = await selectPushableIds(
-      session,
-      recordType,
-      afterId,
-      PUSH_BATCH_SIZE,
-    );
-    return ids.length > 0 ? selectLocalRecords(session, recordType, ids) : [];
-  });
+async function selectBatches(sql: SqlExecutor): Promise<Batch[]> {
+  const batches: Batch[] = [];
+  for (const recordType of PUSH_ORDER) {
+    const queuedIds = await selectPushableIds(sql, recordType);
+    for (const ids of splitIntoChunks(queuedIds, PUSH_BATCH_SIZE)) {
+      batches.push({ recordType, ids });
+    }
+  }
+  return batches;
 }
 
-/** Makes one pass over the queue. Returns null when no record failed. */
+/** Pushes the records that are queued when it starts, each in its latest version. Returns null when none failed. */
 export async function pushChanges(
   context: RunContext,
 ): Promise<SyncProblem | null> {
-  const totalCount = await context.database.read(countPushableEntries);
-  if (totalCount === 0) return null;
+  const { database, signal } = context;
+  const batches = await database.read(selectBatches);
+  const totalCount = sumNumbers(batches.map(({ ids }) => ids.length));
 
   let recordCount = 0;
   let failure: SyncFailure | null = null;
-  for (const recordType of PUSH_ORDER) {
-    let records = await readBatch(context, recordType, '');
-    while (records.length > 0 && !context.signal.aborted) {
-      context.reportProgress({ step: 'pushing', recordCount, totalCount });
-      // The account can change while the app is suspended between two batches.
-      const account = await verifyAccount(context);
-      if (!account.ok) return account.problem;
-      const result = await pushBatch(context, records);
-      if (!result.canContinue) return result.failure;
+  for (const { recordType, ids } of batches) {
+    const records = await database.read((session) =>
+      selectLocalRecords(session, recordType, ids),
+    );
+    if (signal.aborted) break;
+    context.reportProgress({ step: 'pushing', recordCount, totalCount });
+    // The account can change while the app is suspended between two batches.
+    const account = await verifyAccount(context);
+    if (!account.ok) return account.problem;
+    const result = await pushBatch(context, records);
+    if (!result.canContinue) return result.failure;
 
-      failure ??= result.failure;
-      // Edits made during the pass are not in `totalCount`.
-      recordCount = Math.min(recordCount + records.length, totalCount);
-      const lastId = records[records.length - 1]!.id;
-      records = await readBatch(context, recordType, lastId);
-    }
+    failure ??= result.failure;
+    recordCount += ids.length;
   }
   return failure;
 }

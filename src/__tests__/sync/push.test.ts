@@ -74,6 +74,18 @@ it('reports the progress of each batch', async () => {
   expect([...recordCounts]).toEqual(['0/450', '200/450', '400/450']);
 });
 
+it('pushes transactions in date order', async () => {
+  await addTransactions(3);
+  await updateTransaction(device.database, 'id-0', { date: '2027-01-11' });
+  await updateTransaction(device.database, 'id-2', { date: '2026-12-01' });
+  const push = jest.spyOn(device.syncStore, 'push');
+
+  await syncDevices(device);
+
+  const [records] = push.mock.calls[0];
+  expect(records.map(({ id }) => id)).toEqual(['id-2', 'id-1', 'id-0']);
+});
+
 it('halves a batch that has too many bytes', async () => {
   await addTransactions(4, { note: 'x'.repeat(900_000) });
 
