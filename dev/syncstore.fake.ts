@@ -11,9 +11,9 @@ import { waitForDelay } from './delay';
 
 /** CloudKit's limits for one request. */
 export const MAX_REQUEST_RECORD_COUNT = 400;
-export const MAX_REQUEST_PAYLOAD_LENGTH = 2_000_000;
+const MAX_REQUEST_PAYLOAD_LENGTH = 2_000_000;
 
-export const DEFAULT_ACCOUNT_ID = 'account-1';
+const DEFAULT_ACCOUNT_ID = 'account-1';
 export const RETRY_AFTER_SECONDS = 30;
 
 export type FakeCondition =

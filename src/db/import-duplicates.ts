@@ -50,8 +50,8 @@ async function matchRowsByKey(
   return idByRow;
 }
 
-/** Drops each item for which `storedKeys` has an equal key. A stored key matches one item only. */
-function dropStoredItems<Item>(
+/** Excludes each item for which `storedKeys` has an equal key. A stored key matches one item only. */
+function excludeStoredItems<Item>(
   items: readonly Item[],
   storedKeys: readonly string[],
   getKey: (item: Item) => string,
@@ -87,7 +87,11 @@ export async function selectNewRows(
       .filter(({ id }) => !matchedIds.has(id))
       .map(getContentKey);
     const batchRows = dates.flatMap((date) => rowsByDate.get(date)!);
-    for (const row of dropStoredItems(batchRows, storedKeys, getContentKey)) {
+    for (const row of excludeStoredItems(
+      batchRows,
+      storedKeys,
+      getContentKey,
+    )) {
       newRows.add(row);
     }
     onProgress(0.5 + (index + 1) / batches.length / 2);
@@ -110,7 +114,7 @@ export function listNewSchedules(
   );
   const otherSchedules = storedSchedules.filter(({ id }) => !rowById.has(id));
   for (const { id } of storedSchedules) rowById.delete(id);
-  return dropStoredItems(
+  return excludeStoredItems(
     [...rowById.values()],
     otherSchedules.map(getSubscriptionKey),
     getSubscriptionKey,

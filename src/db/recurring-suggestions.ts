@@ -2,7 +2,7 @@ import type { LocalDate } from '../lib/local-date';
 import { derivePaymentId, deriveScheduleId } from '../lib/record-ids';
 import type { Transaction } from '../lib/records';
 import {
-  detectRecurringTransactionsInSlices,
+  detectRecurringTransactions,
   type ScheduleSuggestion,
 } from '../lib/recurring-detection';
 import { buildBillDraft, buildOverrideDraft } from '../lib/schedules/drafts';
@@ -34,7 +34,7 @@ export async function readScheduleSuggestions(
     );
   }
   const suggestions = await runTaskInSlices(
-    detectRecurringTransactionsInSlices(transactions, { today, schedules }),
+    detectRecurringTransactions(transactions, { today, schedules }),
     undefined,
     signal,
   );

@@ -27,3 +27,9 @@ export function groupByKey<Item, Key>(
 export function sumNumbers(numbers: readonly number[]): number {
   return numbers.reduce((total, number) => total + number, 0);
 }
+
+/** The lower of the two middle values when their count is even, so the result is one of `numbers`, which must not be empty. */
+export function getMedian(numbers: readonly number[]): number {
+  const sortedNumbers = [...numbers].sort((left, right) => left - right);
+  return sortedNumbers[Math.floor((numbers.length - 1) / 2)]!;
+}

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { formatPlainDecimal } from './money';
 import type { Transaction } from './records';
 
-export const EXPORT_COLUMNS = [
+const EXPORT_COLUMNS = [
   'Date',
   'Name',
   'Amount',

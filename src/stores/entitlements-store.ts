@@ -7,7 +7,7 @@ import type {
 } from '../services/entitlements';
 import type { KeyValueStorage } from '../services/key-value-storage';
 
-export const SUPPORTER_PRODUCT_ID = 'supporter';
+const SUPPORTER_PRODUCT_ID = 'supporter';
 const STATUS_KEY = 'entitlementStatus';
 
 export type EntitlementAction = 'purchase' | 'restore';

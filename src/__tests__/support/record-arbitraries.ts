@@ -23,7 +23,8 @@ const amount = fc.integer({ min: 1, max: 99_999_999_999 });
 const kind = fc.constantFrom('expense', 'income');
 const currency = fc.constantFrom('USD', 'JPY', 'KWD');
 const nullable = (arbitrary) => fc.option(arbitrary, { freq: 2 });
-const plainRecord = (shape) => fc.record(shape, { noNullPrototype: true });
+const createRecordArbitrary = (shape) =>
+  fc.record(shape, { noNullPrototype: true });
 
 const termShape = {
   startDate: date,
@@ -35,7 +36,7 @@ const termShape = {
   weekendAdjustment: fc.constantFrom('none', 'previousFriday', 'nextMonday'),
 };
 
-const category = plainRecord({
+const category = createRecordArbitrary({
   id,
   name: text,
   parentId: nullable(id),
@@ -45,7 +46,7 @@ const category = plainRecord({
   sortOrder: fc.nat(),
 });
 
-const billFields = plainRecord({
+const billFields = createRecordArbitrary({
   type: fc.constant('recurring'),
   totalMinor: fc.constant(null),
   installmentAmountsMinor: fc.constant(null),
@@ -64,7 +65,7 @@ const planFields = fc
 const schedule = fc
   .tuple(
     fc.oneof(billFields, planFields),
-    plainRecord({
+    createRecordArbitrary({
       ...termShape,
       id,
       name: text,
@@ -77,12 +78,18 @@ const schedule = fc
       advanceNoticeDays: fc.constantFrom(null, 14, 30),
       note: text,
       status: fc.constantFrom('active', 'archived'),
-      previousTerms: fc.array(plainRecord({ ...termShape, until: date }), {
-        maxLength: 1,
-      }),
-      pauses: fc.array(plainRecord({ from: date, until: fc.constant(null) }), {
-        maxLength: 1,
-      }),
+      previousTerms: fc.array(
+        createRecordArbitrary({ ...termShape, until: date }),
+        {
+          maxLength: 1,
+        },
+      ),
+      pauses: fc.array(
+        createRecordArbitrary({ from: date, until: fc.constant(null) }),
+        {
+          maxLength: 1,
+        },
+      ),
       autopayStartDate: nullable(date),
       isAmountEstimated: fc.boolean(),
       annualRateBasisPoints: nullable(fc.nat(10_000)),
@@ -92,7 +99,7 @@ const schedule = fc
   .map(([typeFields, fields]) => ({ ...typeFields, ...fields }));
 
 function buildTransaction(scheduleId) {
-  return plainRecord({
+  return createRecordArbitrary({
     id,
     scheduleId: nullable(scheduleId),
     occurrenceDate: nullable(date),
@@ -112,7 +119,7 @@ function buildTransaction(scheduleId) {
 }
 
 function buildOverride(scheduleId) {
-  return plainRecord({
+  return createRecordArbitrary({
     id,
     scheduleId,
     occurrenceDate: date,
@@ -136,7 +143,7 @@ export const draftsByTypeArbitrary = buildDistinctList(schedule).chain(
       'deleted-schedule',
       ...schedules.map((draft) => draft.id),
     );
-    return plainRecord({
+    return createRecordArbitrary({
       category: buildDistinctList(category),
       schedule: fc.constant(schedules),
       transaction: buildDistinctList(buildTransaction(scheduleId)),

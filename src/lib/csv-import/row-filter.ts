@@ -1,4 +1,4 @@
-import { sumNumbers } from '../arrays';
+import { getMedian, sumNumbers } from '../arrays';
 import { createCellReader } from './columns';
 import { normalizeKeyword } from './header-names';
 import type {
@@ -9,6 +9,7 @@ import type {
   SkipReason,
 } from './types';
 
+const SAMPLE_ROW_COUNT = 200;
 const TOTAL_LABEL =
   /^((grand |sub ?)?totals?|sum|summe|gesamt\w*|totale|totaal|suma|итого|合計|合计)( |$)/;
 const BALANCE_LABEL =
@@ -36,12 +37,6 @@ export function endsWithTotal(rows: readonly ImportRow[]): boolean {
   );
 }
 
-function getMedianCellCount({ rows }: ImportTable): number {
-  const cellCounts = rows.slice(0, 200).map(({ cells }) => cells.length);
-  cellCounts.sort((left, right) => left - right);
-  return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
-}
-
 /** Returns a function that gives the reason why a row is not a payment, or null when it may be one. */
 export function createRowFilter(
   table: ImportTable,
@@ -49,7 +44,12 @@ export function createRowFilter(
   mapping: ColumnMapping,
 ): (cells: readonly string[]) => SkipReason | null {
   const columnCount = table.columnNames.length;
-  const maxCellCount = Math.max(columnCount, getMedianCellCount(table));
+  const maxCellCount = Math.max(
+    columnCount,
+    getMedian(
+      table.rows.slice(0, SAMPLE_ROW_COUNT).map(({ cells }) => cells.length),
+    ),
+  );
   const readStatus = createCellReader(table, 'status', 'state');
   const readPaid = createCellReader(table, 'paid');
   const readActive = createCellReader(table, 'active');

@@ -1,3 +1,4 @@
+import { getMedian } from '../arrays';
 import type { CurrencyCode } from '../currencies';
 import {
   compareDates,
@@ -19,7 +20,6 @@ import { getTermAt, hasSameFrequency } from '../schedules/terms';
 import {
   getForecastRange,
   getPeakMonth,
-  type MonthlyAmounts,
   type MonthlyExpenses,
   sumMonthlyExpenses,
 } from './monthly-expenses';
@@ -54,12 +54,6 @@ export type ForecastHighlight =
 
 /** A smaller peak, such as a plan's rounding remainder, is not worth a row. */
 const MIN_PEAK_TO_MEDIAN_RATIO = 1.05;
-
-/** The lower of the two middle values, so the result is an amount that some month has. */
-function getMedian(amounts: MonthlyAmounts): number {
-  const sorted = [...amounts].sort((left, right) => left - right);
-  return sorted[Math.floor((sorted.length - 1) / 2)]!;
-}
 
 function findPeakCause(
   { schedules }: MonthlyExpenses,

@@ -10,7 +10,7 @@ import {
 import type { Ledger } from '../schedules/ledger';
 import { listUnpaidOccurrences } from '../schedules/occurrences';
 
-export const FORECAST_MONTH_COUNT = 12;
+const FORECAST_MONTH_COUNT = 12;
 
 export type DatedAmount = { date: LocalDate; amountMinor: number };
 

@@ -5,11 +5,7 @@ import {
   type NumberFormatter,
 } from './number-formatter';
 
-export {
-  AMOUNT_MASK,
-  joinMoneyParts,
-  type MoneyParts,
-} from './number-formatter';
+export { AMOUNT_MASK } from './number-formatter';
 
 export type Formatter = NumberFormatter & DateFormatter;
 

@@ -45,7 +45,7 @@ const COMPACT_UNITS = [
   { divisor: 1e3, symbol: 'k' },
 ];
 
-export function joinMoneyParts(parts: MoneyParts): string {
+function joinMoneyParts(parts: MoneyParts): string {
   return parts.prefix + parts.whole + parts.decimals + parts.suffix;
 }
 

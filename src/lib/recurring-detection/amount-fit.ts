@@ -1,6 +1,6 @@
-import { sumNumbers } from '../arrays';
+import { getMedian, sumNumbers } from '../arrays';
 import type { Kind } from '../records';
-import { type Frequency, getMedian } from './date-fit';
+import type { Frequency } from './frequencies';
 
 export type AmountFit = { amountMinor: number; isAmountEstimated: boolean };
 

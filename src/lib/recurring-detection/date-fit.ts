@@ -1,4 +1,4 @@
-import { sumNumbers } from '../arrays';
+import { getMedian, sumNumbers } from '../arrays';
 import {
   addDays,
   addMonths,
@@ -6,24 +6,13 @@ import {
   getDayOfMonth,
   type LocalDate,
 } from '../local-date';
-import type { IntervalUnit } from '../records';
 import {
   createDateSequence,
   type DateSequence,
   hasDistinctMonthDays,
   type RecurrencePattern,
 } from '../recurrence';
-
-export type Frequency = {
-  intervalUnit: IntervalUnit;
-  intervalCount: number;
-  isTwiceMonthly?: true;
-  periodDays: number;
-  /** How far a payment may be from its due date. */
-  toleranceDays: number;
-  /** Fewer payments would fit by chance too often. */
-  minPaymentCount: number;
-};
+import { FREQUENCIES, type Frequency } from './frequencies';
 
 export type Match<Payment> = {
   payment: Payment;
@@ -42,65 +31,6 @@ export type DateFit<Payment> = {
 
 type Dated = { date: LocalDate };
 
-function defineFrequency(
-  intervalCount: number,
-  intervalUnit: IntervalUnit,
-  limits: Pick<Frequency, 'periodDays' | 'toleranceDays' | 'minPaymentCount'>,
-): Frequency {
-  return { intervalUnit, intervalCount, ...limits };
-}
-
-// On an equal fit, the earlier frequency wins.
-const FREQUENCIES: Frequency[] = [
-  defineFrequency(1, 'month', {
-    periodDays: 30,
-    toleranceDays: 5,
-    minPaymentCount: 3,
-  }),
-  defineFrequency(1, 'week', {
-    periodDays: 7,
-    toleranceDays: 2,
-    minPaymentCount: 5,
-  }),
-  defineFrequency(2, 'week', {
-    periodDays: 14,
-    toleranceDays: 3,
-    minPaymentCount: 4,
-  }),
-  {
-    ...defineFrequency(1, 'month', {
-      periodDays: 15,
-      toleranceDays: 3,
-      minPaymentCount: 5,
-    }),
-    isTwiceMonthly: true,
-  },
-  defineFrequency(4, 'week', {
-    periodDays: 28,
-    toleranceDays: 2,
-    minPaymentCount: 5,
-  }),
-  defineFrequency(2, 'month', {
-    periodDays: 61,
-    toleranceDays: 5,
-    minPaymentCount: 3,
-  }),
-  defineFrequency(3, 'month', {
-    periodDays: 91,
-    toleranceDays: 7,
-    minPaymentCount: 3,
-  }),
-  defineFrequency(6, 'month', {
-    periodDays: 183,
-    toleranceDays: 7,
-    minPaymentCount: 3,
-  }),
-  defineFrequency(1, 'year', {
-    periodDays: 365,
-    toleranceDays: 7,
-    minPaymentCount: 2,
-  }),
-];
 const RECENT_PAYMENT_COUNT = 12;
 /** Patterns compete on this many of the latest payments, and only the best is extended over the rest. */
 const SAMPLE_PAYMENT_COUNT = 30;
@@ -121,12 +51,6 @@ const MAX_DRIFT_BY_SHORT_RUN_LENGTH: Partial<Record<number, number>> = {
 const MAX_SHORT_RUN_DAYS = 540;
 const MIN_WINDOW_PERIOD_COUNT = 6;
 const MIN_WINDOW_DAYS = 180;
-
-/** The lower of the two middle values when their count is even. */
-export function getMedian(values: readonly number[]): number {
-  const sortedValues = [...values].sort((left, right) => left - right);
-  return sortedValues[Math.floor((values.length - 1) / 2)]!;
-}
 
 /** A pattern through each recent payment, starting before the first of `payments`. */
 function listPatterns(

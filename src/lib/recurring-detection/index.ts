@@ -6,21 +6,12 @@ import {
   type LocalDate,
 } from '../local-date';
 import { memoizeByText } from '../memoize';
-import type { Schedule, Transaction } from '../records';
-import {
-  mapInSlices,
-  runTask,
-  scaleProgress,
-  type SlicedTask,
-} from '../sliced-task';
+import type { Schedule } from '../records';
+import { mapInSlices, scaleProgress, type SlicedTask } from '../sliced-task';
+import type { TransactionSummary } from '../transaction-summary';
 import { type AmountFit, fitAmounts, NARROW_SPREAD } from './amount-fit';
 import { type DateFit, fitDates } from './date-fit';
 import { getPayeeKey, removeReferences } from './payee';
-
-export type HistoryTransaction = Pick<
-  Transaction,
-  'id' | 'name' | 'kind' | 'amountMinor' | 'currency' | 'categoryId' | 'date'
->;
 
 export type ExistingSchedule = Pick<
   Schedule,
@@ -40,7 +31,7 @@ export type ScheduleSuggestion = {
       | 'monthDays'
     >;
   /** Earliest first. */
-  payments: { transaction: HistoryTransaction; occurrenceDate: LocalDate }[];
+  payments: { transaction: TransactionSummary; occurrenceDate: LocalDate }[];
   /** Past occurrences with no payment in the history. They are skipped, or they would all be overdue. */
   missedDates: LocalDate[];
   nextDate: LocalDate;
@@ -56,7 +47,7 @@ const MAX_UNPAID_DAYS = 31;
 const GROUPS_PER_SLICE = 20;
 
 function buildSuggestion(
-  { frequency, pattern, sequence, matches }: DateFit<HistoryTransaction>,
+  { frequency, pattern, sequence, matches }: DateFit<TransactionSummary>,
   amountFit: AmountFit,
   today: LocalDate,
 ): ScheduleSuggestion {
@@ -104,7 +95,7 @@ function buildSuggestion(
 }
 
 function suggestSchedule(
-  payments: readonly HistoryTransaction[],
+  payments: readonly TransactionSummary[],
   today: LocalDate,
 ): ScheduleSuggestion | null {
   const dateFit = fitDates(payments);
@@ -121,7 +112,7 @@ function suggestSchedule(
 
 /** A payee that also sells other things, or bills for several, is split by exact amount. */
 function suggestPayeeSchedules(
-  payments: HistoryTransaction[],
+  payments: TransactionSummary[],
   today: LocalDate,
 ): ScheduleSuggestion[] {
   payments.sort((left, right) => compareDates(left.date, right.date));
@@ -149,14 +140,14 @@ function isSameBill(left: ExistingSchedule, right: ExistingSchedule): boolean {
 }
 
 /** `transactions` are those with no schedule. Suggestions are ordered by their next date. */
-export function* detectRecurringTransactionsInSlices(
-  transactions: readonly HistoryTransaction[],
+export function* detectRecurringTransactions(
+  transactions: readonly TransactionSummary[],
   { today, schedules = [] }: DetectionOptions,
 ): SlicedTask<ScheduleSuggestion[]> {
   const getCachedPayeeKey = memoizeByText(getPayeeKey);
-  const getGroupKey = (item: HistoryTransaction | ExistingSchedule): string =>
+  const getGroupKey = (item: TransactionSummary | ExistingSchedule): string =>
     `${item.kind}|${item.currency}|${getCachedPayeeKey(item.name)}`;
-  const paymentsByKey = new Map<string, HistoryTransaction[]>();
+  const paymentsByKey = new Map<string, TransactionSummary[]>();
   const groupTask = mapInSlices(transactions, (transaction) => {
     if (transaction.date > today) return;
     const key = getGroupKey(transaction);
@@ -181,11 +172,4 @@ export function* detectRecurringTransactionsInSlices(
   return suggestions.sort((left, right) =>
     compareDates(left.nextDate, right.nextDate),
   );
-}
-
-export function detectRecurringTransactions(
-  transactions: readonly HistoryTransaction[],
-  options: DetectionOptions,
-): ScheduleSuggestion[] {
-  return runTask(detectRecurringTransactionsInSlices(transactions, options));
 }
