@@ -63,9 +63,10 @@ function hasKinds({ name, values }: Column): boolean {
   );
 }
 
-/** A name alone can mislead: "Type" may hold payment methods, and "Income" booleans or amounts. */
+/** A name alone can mislead: "Type" may hold payment methods, "Income" booleans or amounts, and "Valuta" a date. */
 function canHaveRole(column: Column, role: ColumnRole): boolean {
   if (role === 'kind') return hasKinds(column);
+  if (role === 'currency') return !hasMostly(column, parseDateCell);
   if (role === 'debit' || role === 'credit') {
     return (
       column.values.every((value) => /^[-–\s]*$/.test(value)) ||
@@ -93,8 +94,9 @@ function mapColumnsByName(columns: Column[]): ColumnMapping {
   return mapping;
 }
 
-function getTextLength({ values }: Column): number {
-  return values.join('').length;
+/** Low for a column of account numbers, or one that repeats a few values. */
+function getDistinctTextLength({ values }: Column): number {
+  return [...new Set(values)].join('').replace(/[\d\s*-]/g, '').length;
 }
 
 /** Fills the roles that the header does not name. Several candidates for the amount are left to the user. */
@@ -115,7 +117,10 @@ function mapColumnsByContent(
   );
   const textColumns = unusedColumns
     .filter((column) => ![...dateColumns, ...numberColumns].includes(column))
-    .sort((left, right) => getTextLength(right) - getTextLength(left));
+    .sort(
+      (left, right) =>
+        getDistinctTextLength(right) - getDistinctTextLength(left),
+    );
   const amountColumns = numberColumns.filter(
     ({ name }) => !BALANCE_NAME.test(name),
   );

@@ -77,13 +77,24 @@ function detectExpenseSign(
 ): ExpenseSign | ImportQuestion {
   if (source === 'actual' || source === 'cashew') return 'negative';
 
-  const negativeCount = rows.filter(isNegative).length;
-  if (negativeCount === 0) return 'positive';
+  const negativeRows = rows.filter(isNegative);
+  if (negativeRows.length === 0) return 'positive';
 
   const unsignedRows = rows.filter(
     (row) => row.amount.sign === '' && !isKind(row.declaredKind),
   );
-  return unsignedRows.length > negativeCount * MAX_POSITIVE_TO_NEGATIVE_RATIO
+  // A card's statement has negative repayments, and more charges than other negative rows.
+  const repaymentCount = negativeRows.filter(
+    (row) => row.hasRepaymentName,
+  ).length;
+  if (
+    repaymentCount > 0 &&
+    unsignedRows.length > negativeRows.length - repaymentCount
+  ) {
+    return 'positive';
+  }
+  return unsignedRows.length >
+    negativeRows.length * MAX_POSITIVE_TO_NEGATIVE_RATIO
     ? {
         ok: false,
         reason: 'ambiguousSign',
@@ -137,7 +148,7 @@ export function detectConventions(
   };
 }
 
-export function resolveKind(
+function readKind(
   row: ScannedRow,
   { expenseSign, hasNegativeAmounts, negativeMajority }: Conventions,
 ): Kind | SkipReason {
@@ -151,10 +162,18 @@ export function resolveKind(
   // In a bank's signed file, "Transfer" is how a payment was made, and the sign gives its kind.
   if (!hasNegativeAmounts) {
     if (declaredKind === 'transfer') return 'transfer';
-    if (amount.sign === '+') return 'income';
+    if (amount.sign === '+' || row.hasIncomeCategory) return 'income';
     if (declaredKind === 'unknown') return 'unknownKind';
   }
   return isNegative(row) === (expenseSign === 'negative')
     ? 'expense'
     : 'income';
+}
+
+export function resolveKind(
+  row: ScannedRow,
+  conventions: Conventions,
+): Kind | SkipReason {
+  const kind = readKind(row, conventions);
+  return kind === 'income' && row.hasRepaymentName ? 'transfer' : kind;
 }

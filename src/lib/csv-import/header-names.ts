@@ -8,9 +8,12 @@ export function normalizeKeyword(text: string): string {
     .trim();
 }
 
-/** Splits a comma-separated list of keywords and normalises each. */
+/** Splits a comma-separated list and normalises each keyword. German banks also write `Währung` as `Waehrung`. */
 export function parseKeywords(list: string): string[] {
-  return list.split(',').map(normalizeKeyword);
+  return list.split(',').flatMap((keyword) => {
+    const transliteration = keyword.normalize('NFD').replace(/\u0308/g, 'e');
+    return [...new Set([keyword, transliteration].map(normalizeKeyword))];
+  });
 }
 
 /** Drops a trailing unit, as in `Amount (EUR)` or `Betrag €`. */
@@ -30,12 +33,13 @@ export const COLUMN_NAMES_BY_ROLE: Record<ColumnRole, string[]> = {
       'дата, дата операции, 日付, 日期, 날짜',
   ),
   name: parseKeywords(
-    'name, payee, merchant, merchant name, title, counterparty, counter party, vendor, recipient, ' +
-      'description, transaction description, narrative, narration, particulars, details, item, bill, ' +
+    'name, payee, payee name, partner name, merchant, merchant name, title, counterparty, counter party, ' +
+      'vendor, recipient, description, description 1, transaction description, transaction details, ' +
+      'narrative, narration, particulars, details, item, bill, name zahlungsbeteiligter, ' +
       'empfänger, zahlungsempfänger, zahlungsempfänger*in, begünstigter/zahlungspflichtiger, ' +
       'auftraggeber/empfänger, bezeichnung, beschreibung, buchungstext, nom, libellé, nombre, concepto, ' +
       'descripción, nome, descrizione, descrição, naam, naam/omschrijving, omschrijving, nazwa, opis, ' +
-      'text, açıklama, название, описание, 内容, 摘要, 名称, 내용',
+      'text, label, açıklama, название, описание, 内容, 摘要, 名称, 내용',
   ),
   amount: parseKeywords(
     'amount, transaction amount, amount paid, price, cost, value, sum, total, betrag, umsatz, summe, ' +
@@ -44,7 +48,7 @@ export const COLUMN_NAMES_BY_ROLE: Record<ColumnRole, string[]> = {
   ),
   debit: parseKeywords(
     'debit, debits, debit amount, withdrawal, withdrawals, withdrawal amount, withdrawal amt, money out, ' +
-      'paid out, outflow, out, expense, expenses, spent, soll, ausgabe, ausgaben, belastung, cargo, ' +
+      'paid out, outflow, out, expense, expenses, spent, soll, ausgabe, ausgaben, belastung, lastschrift, cargo, ' +
       'débito, gasto, gastos, dépense, dépenses, uscite, af',
   ),
   credit: parseKeywords(

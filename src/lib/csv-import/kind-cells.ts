@@ -4,7 +4,7 @@ import { normalizeKeyword, parseKeywords } from './header-names';
 export type KindCell = Kind | 'transfer' | 'unknown';
 
 const EXPENSE_KEYWORDS = parseKeywords(
-  'expense, expenses, bill, spending, debit, dr, d, dbit, out, outflow, withdrawal, ausgabe, ausgang, ' +
+  'expense, expenses, exp, bill, spending, debit, dr, d, dbit, out, outflow, withdrawal, ausgabe, ausgang, ' +
     'soll, s, af, dépense, gasto, despesa, uscita, расход, 支出',
 );
 const INCOME_KEYWORDS = parseKeywords(

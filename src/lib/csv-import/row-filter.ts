@@ -16,6 +16,10 @@ const BALANCE_LABEL =
   /^((opening|closing|starting|beginning|ending) balance|balance (brought|carried) forward|anfangssaldo|endsaldo)\b/i;
 const UNPAID_STATUS =
   /^(pending|unpaid|not paid|due|overdue|planned|scheduled|declined|denied|failed|reverted|cancell?ed|void|vorgemerkt)$/i;
+const PAID_MARK = /^(y|yes|true|x|paid|[✓✔☑✅]\ufe0f?)$/i;
+const UNPAID_MARK = /^(n|no|false)$/i;
+// YNAB's payee for a transfer. One that has a category, such as a mortgage payment, is an expense.
+const TRANSFER_PAYEE = /^transfer : /i;
 
 export function hasTotalLabel(cells: readonly string[]): boolean {
   return cells.some((cell) => TOTAL_LABEL.test(normalizeKeyword(cell)));
@@ -44,11 +48,10 @@ export function createRowFilter(
   mapping: ColumnMapping,
 ): (cells: readonly string[]) => SkipReason | null {
   const columnCount = table.columnNames.length;
+  const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
   const maxCellCount = Math.max(
     columnCount,
-    getMedian(
-      table.rows.slice(0, SAMPLE_ROW_COUNT).map(({ cells }) => cells.length),
-    ),
+    getMedian(sampleRows.map(({ cells }) => cells.length)),
   );
   const readStatus = createCellReader(table, 'status', 'state');
   const readPaid = createCellReader(table, 'paid');
@@ -57,6 +60,10 @@ export function createRowFilter(
   const readDate = createCellReader(table, 'date');
   const readAccount = createCellReader(table, 'account');
   const readCategory = createCellReader(table, 'category', 'category name');
+  // Where the paid rows are ticked, an empty cell means unpaid.
+  const hasPaidMarks = sampleRows.some(({ cells }) =>
+    PAID_MARK.test(readPaid(cells)),
+  );
   // Actual writes a transfer as an uncategorised row whose payee is another account.
   const accountNames = new Set(
     source === 'actual'
@@ -91,9 +98,11 @@ export function createRowFilter(
         }
     }
     if (BALANCE_LABEL.test(name)) return 'balanceRow';
+    if (TRANSFER_PAYEE.test(name) && !readCategory(cells)) return 'transfer';
     const isUnpaid =
       UNPAID_STATUS.test(readStatus(cells)) ||
-      /^(no|false)$/i.test(readPaid(cells));
+      UNPAID_MARK.test(readPaid(cells)) ||
+      (hasPaidMarks && readPaid(cells) === '' && !hasTotalLabel(cells));
     return isUnpaid ? 'unpaid' : null;
   };
 }

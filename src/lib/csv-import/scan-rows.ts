@@ -30,6 +30,9 @@ export type ScannedRow = TableRow & {
   currency: CurrencyCode;
   /** From a kind column, a debit or credit column, or the amount's suffix. */
   declaredKind: KindCell | null;
+  /** On a card's statement, such a row is a transfer from another account. */
+  hasRepaymentName: boolean;
+  hasIncomeCategory: boolean;
 };
 
 export type ScanContext = {
@@ -50,6 +53,10 @@ const KIND_BY_ROLE = {
 } as const;
 // Accounting formats show zero as a dash.
 const EMPTY_AMOUNT = /^[-–\s\p{Sc}]*$/u;
+// How card issuers describe a repayment. The second form is Apple Card's.
+const REPAYMENT_NAME =
+  /payment\b.{0,20}thank ?you|^ach deposit internet transfer/i;
+const INCOME_CATEGORY = /^(income|salary|paycheck)$/i;
 
 export function getCell(
   cells: readonly string[],
@@ -138,6 +145,12 @@ export function scanRows({
       amount,
       currency,
       declaredKind,
+      hasRepaymentName:
+        source === 'generic' &&
+        REPAYMENT_NAME.test(getCell(cells, mapping, 'name')),
+      hasIncomeCategory: INCOME_CATEGORY.test(
+        getCell(cells, mapping, 'category'),
+      ),
     };
   }
 

@@ -28,6 +28,12 @@ it.each([
     'Amount,Type',
     ['30,Debit', '-900,Credit'],
   ],
+  ['an abbreviated kind', 'Amount,Type', ['30,Exp.', '900,Income']],
+  [
+    'the category of unsigned rows',
+    'Amount,Category',
+    ['30,Health', '900,Salary'],
+  ],
   ['signs beside payment methods', 'Amount,Type', ['-30,CARD', '900,TRANSFER']],
   [
     'signs beside bank transfers',
@@ -65,6 +71,61 @@ it('reads positive amounts as expenses when the user says so', () => {
     'expense',
     'income',
   ]);
+});
+
+describe('a card statement with a repayment', () => {
+  const STATEMENTS = [
+    [
+      'positive charges',
+      [
+        'Date,Description,Amount',
+        '11/23/2026,Gym,30.00',
+        '11/25/2026,AUTOPAY PAYMENT - THANK YOU,-300.00',
+      ],
+    ],
+    [
+      'negative charges',
+      [
+        'Date,Description,Amount',
+        '11/23/2026,Gym,-30.00',
+        '11/25/2026,Payment Thank You-Mobile,300.00',
+      ],
+    ],
+    [
+      'debit and credit columns',
+      [
+        'Date,Description,Debit,Credit',
+        '11/23/2026,Gym,30.00,',
+        '11/25/2026,"ONLINE PAYMENT, THANK YOU",,-300.00',
+      ],
+    ],
+    [
+      "Apple Card's columns",
+      [
+        'Transaction Date,Clearing Date,Description,Merchant,Category,Type,Amount (USD)',
+        '11/23/2026,11/24/2026,GYM 12 MAIN ST,Gym,Other,Purchase,30.00',
+        '11/25/2026,11/25/2026,ACH DEPOSIT INTERNET TRANSFER,Ach Deposit Internet Transfer From Account,Payment,Payment,-300.00',
+      ],
+    ],
+  ];
+
+  it.each(STATEMENTS)('and %s reads the charge as an expense', (_, lines) => {
+    expect(listKinds(parseLines(lines))).toEqual(['expense']);
+  });
+
+  it.each(STATEMENTS)('and %s skips the repayment', (_, lines) => {
+    expect(listSkipReasons(parseLines(lines))).toEqual(['transfer']);
+  });
+});
+
+it('keeps the signs of a bank statement whose payee says thank you', () => {
+  const result = parseLines([
+    'Date,Description,Amount',
+    '11/23/2026,Phone payment thank you,-45.00',
+    '11/24/2026,Gym,-30.00',
+    '11/25/2026,Wages,900.00',
+  ]);
+  expect(listKinds(result)).toEqual(['expense', 'expense', 'income']);
 });
 
 it.each([

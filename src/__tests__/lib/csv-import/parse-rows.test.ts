@@ -132,9 +132,51 @@ describe('other files', () => {
     [',Gym,30,', 'missingDate'],
     ['2026-11-01,Opening balance,80,', 'balanceRow'],
     ['2026-11-04,Gym,30,Pending', 'unpaid'],
+    ['2026-11-04,Transfer : Savings,30,', 'transfer'],
     ['2026-11-04,Laptop,1,200.00,', 'extraCells'],
   ])('skips "%s" as %s', (line, reason) => {
     expect(listSkipReasons(parseLines([HEADER, RENT, line]))).toEqual([reason]);
+  });
+
+  it.each([
+    ['Yes', '', ['unpaid']],
+    ['✓', '', ['unpaid']],
+    ['Y', 'N', ['unpaid']],
+    ['', '', []],
+  ])('with "%s" and "%s" under Paid skips %j', (first, second, reasons) => {
+    const result = parseLines([
+      'Date,Name,Amount,Paid',
+      `2026-11-03,Rent,950,${first}`,
+      `2026-11-04,Gym,30,${second}`,
+    ]);
+    expect(listSkipReasons(result)).toEqual(reasons);
+  });
+
+  it.each([
+    [
+      'umlauts written as two letters',
+      'Buchungstag;Buchungstext;Beguenstigter/Zahlungspflichtiger;Betrag;Waehrung',
+      '23.11.2026;LASTSCHRIFT;Gym;-30,00;EUR',
+    ],
+    [
+      'a value date named Valuta',
+      'Buchung;Valuta;Empfänger;Betrag (EUR)',
+      '23.11.2026;24.11.2026;Gym;-30,00',
+    ],
+    [
+      'a partner name beside a reference',
+      'Booking Date,Partner Name,Payment Reference,Amount (EUR)',
+      '2026-11-23,Gym,November,-30',
+    ],
+    [
+      'an account number beside an unknown name column',
+      'Date,Account,Who,Amount (EUR)',
+      '2026-11-23,01234-5678901,Gym,-30',
+    ],
+  ])('finds the columns of a file with %s', (_, header, line) => {
+    expect(summarizeRows(parseLines([header, line]))).toEqual([
+      '2026-11-23 Gym expense 3000 EUR',
+    ]);
   });
 
   it('skips a dated total that is the sum of the rows above', () => {
