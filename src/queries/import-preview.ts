@@ -26,7 +26,7 @@ import { useSettings } from '../stores/settings-store';
 
 export type PreviewOptions = ImportOptions & {
   mapping: ColumnMapping;
-  /** The code page that the person confirmed or chose. */
+  /** The code page that the user confirmed or chose. */
   encoding?: string;
 };
 

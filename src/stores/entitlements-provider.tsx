@@ -5,7 +5,7 @@ import {
 } from './entitlements-store';
 import { useServices } from './services-context';
 
-/** Outlives the screen, so that a pending purchase completes after the person has left it. */
+/** Outlives the screen, so that a pending purchase completes after the user has left it. */
 export function EntitlementsProvider({
   children,
 }: {

@@ -22,7 +22,8 @@ const date = fc
 const amount = fc.integer({ min: 1, max: 99_999_999_999 });
 const kind = fc.constantFrom('expense', 'income');
 const currency = fc.constantFrom('USD', 'JPY', 'KWD');
-const nullable = (arbitrary) => fc.option(arbitrary, { freq: 2 });
+const createNullableArbitrary = (arbitrary) =>
+  fc.option(arbitrary, { freq: 2 });
 const createRecordArbitrary = (shape) =>
   fc.record(shape, { noNullPrototype: true });
 
@@ -39,7 +40,7 @@ const termShape = {
 const category = createRecordArbitrary({
   id,
   name: text,
-  parentId: nullable(id),
+  parentId: createNullableArbitrary(id),
   icon: text,
   color: fc.constantFrom(...Object.values(CATEGORY_COLORS)),
   kind,
@@ -50,7 +51,7 @@ const billFields = createRecordArbitrary({
   type: fc.constant('recurring'),
   totalMinor: fc.constant(null),
   installmentAmountsMinor: fc.constant(null),
-  occurrenceCount: nullable(fc.integer({ min: 1, max: 9999 })),
+  occurrenceCount: createNullableArbitrary(fc.integer({ min: 1, max: 9999 })),
 });
 
 const planFields = fc
@@ -72,7 +73,7 @@ const schedule = fc
       kind,
       currency,
       categoryId: id,
-      endDate: nullable(date),
+      endDate: createNullableArbitrary(date),
       reminderEnabled: fc.boolean(),
       reminderDaysBefore: fc.nat(7),
       advanceNoticeDays: fc.constantFrom(null, 14, 30),
@@ -90,10 +91,12 @@ const schedule = fc
           maxLength: 1,
         },
       ),
-      autopayStartDate: nullable(date),
+      autopayStartDate: createNullableArbitrary(date),
       isAmountEstimated: fc.boolean(),
-      annualRateBasisPoints: nullable(fc.nat(10_000)),
-      principalMinor: nullable(fc.integer({ min: 1, max: 10_000_000 })),
+      annualRateBasisPoints: createNullableArbitrary(fc.nat(10_000)),
+      principalMinor: createNullableArbitrary(
+        fc.integer({ min: 1, max: 10_000_000 }),
+      ),
     }),
   )
   .map(([typeFields, fields]) => ({ ...typeFields, ...fields }));
@@ -101,8 +104,8 @@ const schedule = fc
 function buildTransaction(scheduleId) {
   return createRecordArbitrary({
     id,
-    scheduleId: nullable(scheduleId),
-    occurrenceDate: nullable(date),
+    scheduleId: createNullableArbitrary(scheduleId),
+    occurrenceDate: createNullableArbitrary(date),
     role: fc.constantFrom(null, 'downPayment', 'payoff'),
     name: text,
     kind,
@@ -114,7 +117,7 @@ function buildTransaction(scheduleId) {
     createdVia: fc.constantFrom(
       ...['editor', 'bulk', 'quick', 'markPaid', 'autopay', 'import'],
     ),
-    importKey: nullable(text),
+    importKey: createNullableArbitrary(text),
   });
 }
 

@@ -84,7 +84,7 @@ export async function renderApp({
     );
   }
 
-  async function launch(initialUrl) {
+  async function launchApp(initialUrl) {
     renderRouter(createRouteModules(routes), { initialUrl, wrapper: Wrapper });
     await flushUpdates();
   }
@@ -101,7 +101,7 @@ export async function renderApp({
     async restart({ url = '/', whileClosed } = {}) {
       screen.unmount();
       await whileClosed?.();
-      await launch(url);
+      await launchApp(url);
     },
     /** Opens a link while the app is running. */
     openUrl: (href) => runAndFlush(() => router.navigate(href)),
@@ -131,6 +131,6 @@ export async function renderApp({
     });
     await seed(database, app);
   }
-  await launch(url);
+  await launchApp(url);
   return app;
 }

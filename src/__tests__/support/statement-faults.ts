@@ -38,12 +38,12 @@ function createStatementFault(connection, error) {
       run: wrapMethod('run'),
       selectAll: wrapMethod('selectAll'),
     },
-    arm(statementIndex) {
+    scheduleFailure(statementIndex) {
       remainingCount = statementIndex;
       failedSql = null;
     },
     /** Returns the SQL that failed, or null when the chosen statement was never reached. */
-    disarm() {
+    clearFailure() {
       remainingCount = Infinity;
       return failedSql;
     },
@@ -80,12 +80,12 @@ export async function expectAtomicWrite({ seed, write, error = IO_ERROR }) {
 
   const initialState = await readState();
   for (let statementIndex = 0; ; statementIndex += 1) {
-    fault.arm(statementIndex);
+    fault.scheduleFailure(statementIndex);
     const rejection = await write(database, seedResult).then(
       () => null,
       (reason) => reason,
     );
-    const failedSql = fault.disarm();
+    const failedSql = fault.clearFailure();
     // A write resolves in spite of a fault only when the statement ran after its commit.
     if (rejection === null) break;
     if (failedSql === null) throw rejection;

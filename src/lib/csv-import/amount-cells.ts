@@ -1,5 +1,10 @@
 import { type CurrencyCode, getCurrencyExponent } from '../currencies';
-import { parseAmount, splitDecimalText, toAsciiDigits } from '../money';
+import {
+  isAmbiguousNumber,
+  parseAmount,
+  splitDecimalText,
+  toAsciiDigits,
+} from '../money';
 import type { Kind } from '../records';
 import { isCurrencyMark } from './currency-marks';
 import type { DecimalSeparator, SkipReason } from './types';
@@ -68,11 +73,6 @@ export function parseAmountCell(cell: string): AmountCell | null {
 
 export function isZeroAmount(cell: AmountCell): boolean {
   return !/[1-9]/.test(cell.number);
-}
-
-/** `1.200` and `1,200` are 1200 in one convention and 1.2 in the other. */
-export function isAmbiguousNumber(number: string): boolean {
-  return /^[1-9]\d{0,2}[.,]\d{3}$/.test(number);
 }
 
 /** The decimal separator that `number` proves its file to use, if any. */

@@ -1,9 +1,6 @@
+import { isAmbiguousNumber } from '../money';
 import type { Kind } from '../records';
-import {
-  getProvenSeparator,
-  isAmbiguousNumber,
-  isUsualReading,
-} from './amount-cells';
+import { getProvenSeparator, isUsualReading } from './amount-cells';
 import { detectDateOrder } from './date-cells';
 import { isKind } from './kind-cells';
 import type { ScannedRow } from './scan-rows';

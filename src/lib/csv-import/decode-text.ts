@@ -40,7 +40,7 @@ export function* decodeText(
   if (label === null) return null;
 
   try {
-    // A code page that the person chose wrongly must reach the preview, where they can change it.
+    // A code page that the user chose wrongly must reach the preview, where they can change it.
     const decoder = new TextDecoder(label, { fatal: encoding === undefined });
     const parts: string[] = [];
     for (let start = 0; start < bytes.length; start += BYTES_PER_SLICE) {

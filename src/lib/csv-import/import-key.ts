@@ -6,7 +6,7 @@ export type PaymentContent = Pick<
   'date' | 'kind' | 'currency' | 'amountMinor' | 'name'
 >;
 
-/** Equal for payments that a person could not tell apart. */
+/** Equal for payments that a user could not tell apart. */
 export function getContentKey(payment: PaymentContent): string {
   const { date, kind, currency, amountMinor, name } = payment;
   return `${date}|${kind}|${currency}|${amountMinor}|${normalizeSearchText(name)}`;
