@@ -159,7 +159,7 @@ function readKind(
   // In a bank's signed file, "Transfer" is how a payment was made, and the sign gives its kind.
   if (!hasNegativeAmounts) {
     if (declaredKind === 'transfer') return 'transfer';
-    if (amount.sign === '+' || row.hasIncomeCategory) return 'income';
+    if (amount.sign === '+') return 'income';
     if (declaredKind === 'unknown') return 'unknownKind';
   }
   return isNegative(row) === (expenseSign === 'negative')

@@ -32,7 +32,6 @@ export type ScannedRow = TableRow & {
   declaredKind: KindCell | null;
   /** On a card's statement, such a row is a transfer from another account. */
   hasRepaymentName: boolean;
-  hasIncomeCategory: boolean;
 };
 
 export type ScanContext = {
@@ -56,7 +55,6 @@ const EMPTY_AMOUNT = /^[-–\s\p{Sc}]*$/u;
 // How card issuers describe a repayment. The second form is Apple Card's.
 const REPAYMENT_NAME =
   /payment\b.{0,20}thank ?you|^ach deposit internet transfer/i;
-const INCOME_CATEGORY = /^(income|salary|paycheck)$/i;
 
 export function getCell(
   cells: readonly string[],
@@ -148,9 +146,6 @@ export function scanRows({
       hasRepaymentName:
         source === 'generic' &&
         REPAYMENT_NAME.test(getCell(cells, mapping, 'name')),
-      hasIncomeCategory: INCOME_CATEGORY.test(
-        getCell(cells, mapping, 'category'),
-      ),
     };
   }
 

@@ -29,11 +29,6 @@ it.each([
     ['30,Debit', '-900,Credit'],
   ],
   ['an abbreviated kind', 'Amount,Type', ['30,Exp.', '900,Income']],
-  [
-    'the category of unsigned rows',
-    'Amount,Category',
-    ['30,Health', '900,Salary'],
-  ],
   ['signs beside payment methods', 'Amount,Type', ['-30,CARD', '900,TRANSFER']],
   [
     'signs beside bank transfers',
