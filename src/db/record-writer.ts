@@ -30,6 +30,11 @@ export type RecordWriter = {
     recordType: Type,
     drafts: readonly Draft<RecordByType[Type]>[],
   ): Promise<void>;
+  /** Stamps each draft 1 ms after the tombstone that it replaces, so that it still loses to any later edit. */
+  reviveRecords<Type extends RecordType>(
+    recordType: Type,
+    drafts: readonly Draft<RecordByType[Type]>[],
+  ): Promise<void>;
   /** Inserts and queues a tombstone for each id that has neither a record nor a tombstone. */
   insertAbsentTombstones(
     recordType: RecordType,
@@ -197,6 +202,13 @@ export function createRecordWriter(
     insertAbsentRecords: (recordType, drafts) =>
       writeVersions(recordType, drafts, true, (draft, previous) =>
         previous ? null : stampDraft(draft, LOWEST_TIMESTAMP),
+      ),
+    reviveRecords: (recordType, drafts) =>
+      writeVersions(recordType, drafts, true, (draft, previous) =>
+        stampDraft(
+          draft,
+          getNextTimestamp(LOWEST_TIMESTAMP, previous?.updatedAt),
+        ),
       ),
     insertAbsentTombstones: (recordType, ids) =>
       writeVersions(
