@@ -96,7 +96,7 @@ function hasCategory(
   return ids.includes(categoryId) !== isComplement;
 }
 
-export function isAmountMatch(
+function isAmountMatch(
   { amountText }: SearchTerms,
   amountMinor: number,
   currency: CurrencyCode,

@@ -144,7 +144,7 @@ export function createSyncEngine(
   }
 
   /** The toggle stays off until the account is checked. Other failures are the first run's to report. */
-  async function turnOn(signal: AbortSignal): Promise<SyncResult> {
+  async function enableSync(signal: AbortSignal): Promise<SyncResult> {
     statusStore.setState({ progress: { step: 'connecting' }, problem: null });
     const status = await syncStore.status();
     let result: SyncResult = SUCCESS;
@@ -166,7 +166,7 @@ export function createSyncEngine(
   }
 
   /** Sync goes off first: an erased device that still syncs would pull everything back. */
-  async function turnOffAndErase(): Promise<SyncResult> {
+  async function disableSyncAndErase(): Promise<SyncResult> {
     const wasEnabled = setting.isEnabled();
     if (!(await setting.setEnabled(false))) return STORAGE_FAILURE;
     try {
@@ -191,7 +191,7 @@ export function createSyncEngine(
     sync: requestRun,
     async enable() {
       const { signal } = runController;
-      const result = await enqueueOperation(() => turnOn(signal));
+      const result = await enqueueOperation(() => enableSync(signal));
       return result.ok ? requestRun() : result;
     },
     async disable() {
@@ -218,11 +218,11 @@ export function createSyncEngine(
         }
         return { ok: true, value: await task() };
       }),
-    eraseThisDevice: () => preemptRuns(turnOffAndErase),
+    eraseThisDevice: () => preemptRuns(disableSyncAndErase),
     eraseEverywhere: () =>
       preemptRuns(async () => {
         const result = await deleteCloudCopy().catch(() => STORAGE_FAILURE);
-        return result.ok ? turnOffAndErase() : result;
+        return result.ok ? disableSyncAndErase() : result;
       }),
   };
 }

@@ -12,7 +12,7 @@ const STEP_MULTIPLIERS = [1, 2, 3, 5, 10];
 /** An amount this many times the next largest would flatten every other bar. */
 const MIN_OUTLIER_RATIO = 6;
 const MIN_AMOUNT_COUNT_FOR_OUTLIER = 4;
-const OUTLIER_HEADROOM_RATIO = 1.4;
+const OUTLIER_MARGIN_RATIO = 1.4;
 
 /** The smallest of 1, 2, 3, 5, 10, 20 … that reaches `maxMinor` in at most `MAX_STEP_COUNT` steps. */
 function getTickStep(maxMinor: number): number {
@@ -34,9 +34,7 @@ export function getChartScale(amountsMinor: readonly number[]): ChartScale {
     sorted.length >= MIN_AMOUNT_COUNT_FOR_OUTLIER &&
     largest >= secondLargest * MIN_OUTLIER_RATIO;
 
-  const maxMinor = hasOutlier
-    ? secondLargest * OUTLIER_HEADROOM_RATIO
-    : largest;
+  const maxMinor = hasOutlier ? secondLargest * OUTLIER_MARGIN_RATIO : largest;
   const step = getTickStep(maxMinor);
   return {
     maxMinor,
