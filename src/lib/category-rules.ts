@@ -96,10 +96,10 @@ export function createCategorySchema(
       name: z
         .string()
         .trim()
-        .min(1, 'Enter a name.')
+        .min(1, 'Enter a name')
         .max(
           LIMITS.categoryNameLength,
-          `Use ${LIMITS.categoryNameLength} characters or fewer.`,
+          `Use ${LIMITS.categoryNameLength} characters or fewer`,
         ),
       parentId: z.string().nullable(),
       icon: z.string(),
@@ -108,7 +108,7 @@ export function createCategorySchema(
     })
     .refine((values) => !isNameTaken(index, values, categoryId), {
       path: ['name'],
-      message: 'You already have a category with this name here.',
+      message: 'You already have a category with this name here',
     })
     .refine(
       ({ parentId, kind }) =>
@@ -116,6 +116,6 @@ export function createCategorySchema(
         listPossibleParents(index, kind, categoryId).some(
           ({ id }) => id === parentId,
         ),
-      { path: ['parentId'], message: 'Choose another parent category.' },
+      { path: ['parentId'], message: 'Choose another parent category' },
     );
 }

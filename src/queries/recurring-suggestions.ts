@@ -70,7 +70,7 @@ export function useSuggestionAcceptance(
         (database) =>
           acceptScheduleSuggestion(database, suggestion, reminderDaysBefore),
         {
-          successMessage: `Added ${suggestion.fields.name}`,
+          successMessage: `${suggestion.fields.name} added`,
         },
       ),
   };

@@ -33,5 +33,5 @@ it('selects a new category and keeps the editor’s draft', async () => {
 it('refuses a new category with no name', async () => {
   await press('New category');
   await press('Add category');
-  expect(screen.getByText('Enter a name.')).toBeTruthy();
+  expect(screen.getByText('Enter a name')).toBeTruthy();
 });
