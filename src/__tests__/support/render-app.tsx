@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import {
+  cleanup,
   getMockContext,
   renderRouter,
   screen,
@@ -16,6 +17,8 @@ import { flushUpdates, runAndFlush } from './interactions';
 const openConnections = [];
 
 afterEach(async () => {
+  // Unmounting starts the query cache's expiry timers, which must not be real ones.
+  cleanup();
   jest.useRealTimers();
   await Promise.all(
     openConnections.splice(0).map((connection) => connection.close()),
