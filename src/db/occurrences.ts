@@ -5,7 +5,7 @@ import { buildOverrideDraft } from '../lib/schedules/drafts';
 import {
   adjustInstallments,
   reclaimSkippedInstallment,
-} from '../lib/schedules/installments';
+} from '../lib/schedules/installment-adjustment';
 import type { Ledger } from '../lib/schedules/ledger';
 import {
   findOccurrence,
@@ -104,6 +104,7 @@ export function unskipOccurrence(
 /**
  * "Change this one". A value equal to the scheduled one removes its override.
  * A plan keeps its total: the difference in amount moves to its last payments.
+ * Changes nothing when the occurrence is already paid or skipped.
  */
 export function overrideOccurrence(
   database: Database,
@@ -114,8 +115,9 @@ export function overrideOccurrence(
   return database.write(async (session) => {
     const { scheduleId, occurrenceDate } = key;
     const { ledger, occurrence } = await requireOccurrence(session, key, today);
-    const scheduled = getScheduledValues(ledger, occurrence.index);
+    if (!isUnpaid(occurrence)) return;
 
+    const scheduled = getScheduledValues(ledger, occurrence.index);
     if (date === scheduled.date) {
       await deleteOverride(session, key, 'move');
     } else if (date !== occurrence.date) {

@@ -1,12 +1,12 @@
-import { getLaterDate, type LocalDate } from '../lib/local-date';
-import { type Draft, LIMITS, type Schedule } from '../lib/records';
-import { buildBillDraft, buildPaymentDraft } from '../lib/schedules/drafts';
-import { adjustInstallments } from '../lib/schedules/installments';
+import type { LocalDate } from '../lib/local-date';
+import { deriveRemainderId } from '../lib/record-ids';
+import { LIMITS } from '../lib/records';
+import { buildPaymentDraft, buildRemainderDraft } from '../lib/schedules/drafts';
+import { adjustInstallments } from '../lib/schedules/installment-adjustment';
 import {
   findOccurrence,
   getDefaultPaymentDate,
   isUnpaid,
-  type Occurrence,
 } from '../lib/schedules/occurrences';
 import type { ChangeSet } from './changes';
 import type { Database } from './database';
@@ -32,28 +32,6 @@ export type PaymentOptions = {
 
 export type PastPayment = { occurrenceDate: LocalDate; amountMinor: number };
 
-function buildRemainderDraft(
-  id: string,
-  { schedule, date }: Occurrence,
-  amountMinor: number,
-  today: LocalDate,
-): Draft<Schedule> {
-  const suffix = ' (rest)';
-  const name = [...schedule.name].slice(0, LIMITS.nameLength - suffix.length);
-  return buildBillDraft({
-    id,
-    name: name.join('') + suffix,
-    kind: schedule.kind,
-    amountMinor,
-    currency: schedule.currency,
-    categoryId: schedule.categoryId,
-    startDate: getLaterDate(date, today),
-    occurrenceCount: 1,
-    reminderEnabled: schedule.reminderEnabled,
-    reminderDaysBefore: schedule.reminderDaysBefore,
-  });
-}
-
 /** Changes nothing when the occurrence is already paid. */
 export function markOccurrencePaid(
   database: Database,
@@ -71,14 +49,13 @@ export function markOccurrencePaid(
       occurrence.state === 'skipped'
         ? await removeSkip(session, detail.ledger, occurrence)
         : detail.ledger;
-    await session.saveRecords('transaction', [
-      buildPaymentDraft(ledger.schedule, {
-        occurrenceDate: key.occurrenceDate,
-        amountMinor,
-        date: options.date ?? getDefaultPaymentDate(occurrence, today),
-        createdVia: 'markPaid',
-      }),
-    ]);
+    const payment = buildPaymentDraft(ledger.schedule, {
+      occurrenceDate: key.occurrenceDate,
+      amountMinor,
+      date: options.date ?? getDefaultPaymentDate(occurrence, today),
+      createdVia: 'markPaid',
+    });
+    await session.saveRecords('transaction', [payment]);
 
     const shortfallMinor = occurrence.amountMinor - amountMinor;
     if (!options.carriesDifference || shortfallMinor === 0) return;
@@ -87,13 +64,13 @@ export function markOccurrencePaid(
         adjustInstallments(ledger, occurrence.index, amountMinor),
       ]);
     } else if (shortfallMinor > 0) {
+      // The remainder of an earlier, deleted payment stays when it has a payment of its own.
+      const derivedId = deriveRemainderId(payment.id);
+      const id = (await session.findLedger(derivedId))
+        ? database.createId()
+        : derivedId;
       await session.saveRecords('schedule', [
-        buildRemainderDraft(
-          database.createId(),
-          occurrence,
-          shortfallMinor,
-          today,
-        ),
+        buildRemainderDraft(id, occurrence, shortfallMinor, today),
       ]);
     }
   });

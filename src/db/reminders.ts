@@ -9,7 +9,11 @@ import {
   type Reminder,
   REMINDER_HOUR,
 } from '../lib/reminder-plan';
-import { findOccurrence, isUnpaid } from '../lib/schedules/occurrences';
+import {
+  findOccurrence,
+  hasAutopay,
+  isUnpaid,
+} from '../lib/schedules/occurrences';
 import type { LocalNotification } from '../services/notifications';
 import type { Database } from './database';
 
@@ -24,16 +28,10 @@ const ID_SEPARATOR = '/';
 const PRIVATE_VISIBILITY = 'private';
 const AMOUNT_VISIBILITY = 'amount';
 
-function isAutopaid({ occurrence: { schedule, date } }: Reminder): boolean {
-  return (
-    schedule.autopayStartDate !== null && date >= schedule.autopayStartDate
-  );
-}
-
 /** "Due tomorrow", "Expected today", "Autopay in 3 days, on Wed, Jan 13". */
 function describeReminder(reminder: Reminder, formatter: Formatter): string {
   const { occurrence, fireDate } = reminder;
-  const expenseLabel = isAutopaid(reminder) ? 'Autopay' : 'Due';
+  const expenseLabel = hasAutopay(occurrence) ? 'Autopay' : 'Due';
   const label =
     occurrence.schedule.kind === 'income' ? 'Expected' : expenseLabel;
   const text = `${label} ${formatter.formatRelativeDate(occurrence.date, fireDate).toLowerCase()}`;
@@ -61,7 +59,8 @@ function buildNotification(
     date: reminder.fireDate,
     hour: REMINDER_HOUR,
     minute: 0,
-    hasMarkPaidAction: schedule.kind === 'expense' && !isAutopaid(reminder),
+    hasMarkPaidAction:
+      schedule.kind === 'expense' && !hasAutopay(reminder.occurrence),
     data: { scheduleId: schedule.id, occurrenceDate },
   };
 }

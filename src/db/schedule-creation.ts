@@ -1,10 +1,10 @@
 import { getEarlierDate, type LocalDate } from '../lib/local-date';
-import { derivePaymentId, deriveScheduleId } from '../lib/record-ids';
+import { deriveScheduleId } from '../lib/record-ids';
 import type { Draft, Schedule, Transaction } from '../lib/records';
+import { linkTransaction } from '../lib/schedules/conversion';
 import { buildPaymentDraft } from '../lib/schedules/drafts';
-import { buildDraftLedger, findNearestIndex } from '../lib/schedules/ledger';
+import { buildDraftLedger } from '../lib/schedules/ledger';
 import { getScheduledValues } from '../lib/schedules/occurrences';
-import { buildSeries, getSeriesDate } from '../lib/schedules/series';
 import type { ChangeSet } from './changes';
 import type { Database } from './database';
 import { requireTransaction } from './transactions';
@@ -40,30 +40,6 @@ function buildInitialPayments(
     createdVia: 'editor',
   } as const;
   return [buildPaymentDraft(schedule, fields), ...payments];
-}
-
-/** Links `transaction` to the bill. It settles the nearest occurrence, unless it precedes the first. */
-function linkTransaction(
-  transaction: Transaction,
-  schedule: Draft<Schedule>,
-): Draft<Transaction> {
-  const series = buildSeries(schedule);
-  const index =
-    transaction.date < schedule.startDate
-      ? null
-      : findNearestIndex(schedule, series, transaction.date, () => true);
-  const occurrenceDate = index === null ? null : getSeriesDate(series, index);
-  return {
-    ...transaction,
-    id: occurrenceDate
-      ? derivePaymentId(schedule.id, occurrenceDate)
-      : transaction.id,
-    scheduleId: schedule.id,
-    occurrenceDate,
-    role: null,
-    createdVia:
-      transaction.createdVia === 'autopay' ? 'editor' : transaction.createdVia,
-  };
 }
 
 /** The value is the schedule's id, which differs from the draft's for a conversion. */

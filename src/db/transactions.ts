@@ -1,6 +1,9 @@
+import { deriveOverrideId, deriveRemainderId } from '../lib/record-ids';
 import type { Draft, Schedule, Transaction } from '../lib/records';
+import { isOneOff } from '../lib/schedules/descriptions';
+import { markAsEdited } from '../lib/schedules/drafts';
 import type { ChangeSet } from './changes';
-import type { Database } from './database';
+import type { Database, WriteSession } from './database';
 import type { SqlExecutor } from './sql';
 import { selectRecords } from './tables';
 
@@ -83,12 +86,29 @@ export function updateTransaction(
 ): Promise<ChangeSet<void>> {
   return database.write(async (session) => {
     const transaction = await requireTransaction(session, id);
-    const createdVia =
-      transaction.createdVia === 'autopay' ? 'editor' : transaction.createdVia;
     await session.saveRecords('transaction', [
-      { ...transaction, ...edit, createdVia },
+      markAsEdited({ ...transaction, ...edit }),
     ]);
   });
+}
+
+/** The whole occurrence is due again, so an unpaid "Still owe the rest" would count twice. */
+async function deleteUnpaidRemainder(
+  session: WriteSession,
+  paymentId: string,
+): Promise<void> {
+  const remainder = await session.findLedger(deriveRemainderId(paymentId));
+  if (
+    !remainder ||
+    !isOneOff(remainder.schedule) ||
+    remainder.payments.paymentCount > 0
+  )
+    return;
+  await session.deleteRecords('schedule', [remainder.schedule.id]);
+  await session.deleteRecords(
+    'occurrenceOverride',
+    remainder.overrides.map(({ id }) => id),
+  );
 }
 
 /** Deleting a payment makes its occurrence unpaid again. */
@@ -96,7 +116,19 @@ export function deleteTransaction(
   database: Database,
   id: string,
 ): Promise<ChangeSet<void>> {
-  return database.write((session) =>
-    session.deleteRecords('transaction', [id]),
-  );
+  return database.write(async (session) => {
+    const transaction = await selectTransaction(session, id);
+    await session.deleteRecords('transaction', [id]);
+    if (!transaction?.scheduleId || !transaction.occurrenceDate) return;
+
+    // The payment can hide a skip from another device.
+    await session.deleteRecords('occurrenceOverride', [
+      deriveOverrideId(
+        transaction.scheduleId,
+        transaction.occurrenceDate,
+        'skip',
+      ),
+    ]);
+    await deleteUnpaidRemainder(session, id);
+  });
 }

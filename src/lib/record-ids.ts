@@ -27,3 +27,8 @@ export function deriveOverrideId(
 export function deriveScheduleId(transactionId: string): string {
   return createUuidV5(`${transactionId}/schedule`, ID_NAMESPACE);
 }
+
+/** The id of the one-off that holds the rest of an underpaid bill. */
+export function deriveRemainderId(paymentId: string): string {
+  return createUuidV5(`${paymentId}/remainder`, ID_NAMESPACE);
+}

@@ -9,7 +9,7 @@ import {
   type LocalDate,
   toDayNumber,
 } from './local-date';
-import type { IntervalUnit, MonthWeekday } from './records';
+import type { Cadence, IntervalUnit, MonthWeekday } from './records';
 
 export type RecurrencePattern = {
   startDate: LocalDate;
@@ -32,7 +32,22 @@ export type DateSequence = {
   countDatesBefore(date: LocalDate): number;
 };
 
+type Interval = Pick<Cadence, 'intervalUnit' | 'intervalCount'>;
+
 const SHORTEST_MONTH_LENGTH = 28;
+const STEP_BY_UNIT = { day: 1, week: 7, month: 1, year: 12 };
+
+export function isMonthBased({ intervalUnit }: Interval): boolean {
+  return intervalUnit === 'month' || intervalUnit === 'year';
+}
+
+/** The interval in months when it is month-based, and otherwise in days. */
+export function getIntervalStep({
+  intervalUnit,
+  intervalCount,
+}: Interval): number {
+  return intervalCount * STEP_BY_UNIT[intervalUnit];
+}
 
 /** False when two of `monthDays` clamp to the same date in a short month. */
 export function hasDistinctMonthDays(monthDays: readonly number[]): boolean {
@@ -115,18 +130,12 @@ function deduplicateSequence(sequence: DateSequence): DateSequence {
 }
 
 export function createDateSequence(pattern: RecurrencePattern): DateSequence {
-  const { startDate, intervalUnit, intervalCount, monthWeekday } = pattern;
-  if (intervalUnit === 'day') {
-    return createDayStepSequence(startDate, intervalCount);
-  }
-  if (intervalUnit === 'week') {
-    return createDayStepSequence(startDate, intervalCount * 7);
-  }
+  const { startDate, monthWeekday } = pattern;
+  const step = getIntervalStep(pattern);
+  if (!isMonthBased(pattern)) return createDayStepSequence(startDate, step);
 
-  const monthStep =
-    intervalUnit === 'year' ? intervalCount * 12 : intervalCount;
   if (monthWeekday) {
-    return createMonthStepSequence(startDate, monthStep, 1, (monthNumber) =>
+    return createMonthStepSequence(startDate, step, 1, (monthNumber) =>
       getNthWeekdayDate(monthNumber, monthWeekday),
     );
   }
@@ -136,7 +145,7 @@ export function createDateSequence(pattern: RecurrencePattern): DateSequence {
     : [getDayOfMonth(startDate)];
   const sequence = createMonthStepSequence(
     startDate,
-    monthStep,
+    step,
     days.length,
     (monthNumber, slot) => getDateInMonth(monthNumber, days[slot]!),
   );

@@ -8,6 +8,7 @@ import {
 import type { Ledger } from './schedules/ledger';
 import {
   compareOccurrences,
+  hasAutopay,
   listUnpaidOccurrences,
   type Occurrence,
 } from './schedules/occurrences';
@@ -73,13 +74,7 @@ function isAutopaidBy(
   date: LocalDate,
   today: LocalDate,
 ): boolean {
-  const { autopayStartDate } = item.schedule;
-  return (
-    autopayStartDate !== null &&
-    item.date >= autopayStartDate &&
-    item.date > today &&
-    item.date <= date
-  );
+  return hasAutopay(item) && item.date > today && item.date <= date;
 }
 
 function mergeItems(earlier: DueItem, later: DueItem): DueItem {

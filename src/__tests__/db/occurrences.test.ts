@@ -3,15 +3,18 @@ import {
   skipOccurrence,
   unskipOccurrence,
 } from '../../db/occurrences';
+import { updateSchedule } from '../../db/schedules';
 import { getMonthRange } from '../../lib/local-date';
 import {
   findOccurrence,
   listUnpaidOccurrences,
 } from '../../lib/schedules/occurrences';
+import { getScheduleProgress } from '../../lib/schedules/schedule-progress';
 import {
   addBill,
   addPlan,
   openTestDatabase,
+  payOccurrence,
   readLedger,
   readUnpaid,
   TODAY,
@@ -53,6 +56,30 @@ describe('skipping', () => {
     expect(await readDatesInMonth(key.scheduleId, TODAY)).toEqual([
       '2027-01-01',
     ]);
+  });
+});
+
+describe("undoing a skip after an edit spread a skipped payment's share", () => {
+  let scheduleId;
+  const readAmounts = async () => (await readUnpaid(database, scheduleId)).map(([, amount]) => amount);
+
+  beforeEach(async () => {
+    scheduleId = await addPlan(database, { totalMinor: 40_000, occurrenceCount: 4 });
+    await skipOccurrence(database, { scheduleId, occurrenceDate: '2027-01-20' }, TODAY);
+    const installments = { totalMinor: 45_000, paymentCount: 4 };
+    await updateSchedule(database, scheduleId, { installments }, TODAY);
+  });
+
+  it('takes that share back from the last payment', async () => {
+    await unskipOccurrence(database, { scheduleId, occurrenceDate: '2027-01-20' }, TODAY);
+    expect(await readAmounts()).toEqual([10_000, 15_000, 15_000, 5000]);
+  });
+
+  it('takes nothing back for a payment that was skipped after the edit', async () => {
+    const key = { scheduleId, occurrenceDate: '2027-02-20' };
+    await skipOccurrence(database, key, TODAY);
+    await unskipOccurrence(database, key, TODAY);
+    expect(await readAmounts()).toEqual([15_000, 15_000, 15_000]);
   });
 });
 
@@ -112,6 +139,25 @@ describe('overrideOccurrence', () => {
       ['2027-02-01', 120_000],
     ]);
   });
+
+  it('changes nothing when the occurrence was paid meanwhile', async () => {
+    const key = { scheduleId: await addPlan(database), occurrenceDate: '2027-01-20' };
+    await payOccurrence(database, key.scheduleId, key.occurrenceDate);
+    const { changes } = await overrideOccurrence(database, key, { amountMinor: 1000, date: '2027-01-25' }, TODAY);
+    expect(changes).toEqual([]);
+  });
+
+  it.each([
+    ['2027-01-20', '2027-05-01', '2027-05-01'],
+    ['2027-03-20', '2027-01-15', '2027-02-20'],
+  ])(
+    'ends a plan whose payment of %s is moved to %s on %s',
+    async (occurrenceDate, date, lastDueDate) => {
+      const scheduleId = await addPlan(database, { totalMinor: 9000 });
+      await overrideOccurrence(database, { scheduleId, occurrenceDate }, { amountMinor: 3000, date }, TODAY);
+      expect(getScheduleProgress(await readLedger(database, scheduleId), TODAY)).toMatchObject({ lastDueDate });
+    },
+  );
 
   it("keeps a plan's total", async () => {
     const key = {

@@ -69,6 +69,19 @@ describe('converting a saved transaction', () => {
     ]);
   });
 
+  it.each([
+    ['month', '2027-01-12', '2027-01-12'],
+    ['month', '2027-01-13', null],
+    ['week', '2027-01-08', '2027-01-08'],
+    ['week', '2027-01-09', null],
+  ])(
+    'as an early payment of a bill due every %s from %s, settles %s',
+    async (intervalUnit, startDate, occurrenceDate) => {
+      await addBill(database, { intervalUnit, startDate }, { convertedTransactionId });
+      expect(await readTransactions(database)).toMatchObject([{ occurrenceDate }]);
+    },
+  );
+
   it('does not settle a bill that starts later', async () => {
     const id = await addBill(
       database,

@@ -3,6 +3,7 @@ import { undoChanges } from '../../db/undo';
 import { sumNumbers } from '../../lib/arrays';
 import { addDays, ALL_DATES, getMonthRange } from '../../lib/local-date';
 import { RECORD_SCHEMAS } from '../../lib/record-schemas';
+import { countIndexes } from '../../lib/schedules/index-ranges';
 import {
   isUnpaid,
   listOccurrences,
@@ -93,10 +94,8 @@ it('loses no occurrence', () => {
     const { occurrenceCount, installmentAmountsMinor } = after.ledger.schedule;
     const cancelledCount =
       installmentAmountsMinor?.filter((amount) => amount === 0).length ?? 0;
-    const { paidCount, skippedCount, remaining } = getScheduleProgress(
-      after.ledger,
-      TODAY,
-    );
+    const skippedCount = countIndexes(after.ledger.skippedIndexes);
+    const { paidCount, remaining } = getScheduleProgress(after.ledger, TODAY);
     expect(paidCount + skippedCount + remaining.count + cancelledCount).toBe(
       occurrenceCount,
     );

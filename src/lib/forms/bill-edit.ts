@@ -136,14 +136,17 @@ function buildTermChange(
 ): TermChange | undefined {
   const changesAmount =
     edited.replacesLaterAmounts || hasAmountChange(original, edited);
-  const changesDates = hasDateChange(original, edited);
+  const wasOneOff = original.repeat === 'none';
+  // A one-off repeats from the date shown, which a move can have changed.
+  const startsRepeating = wasOneOff && edited.repeat !== 'none';
+  const changesDates = startsRepeating || hasDateChange(original, edited);
   if (!changesAmount && !changesDates) return undefined;
 
   const effectiveDate =
     edited.effectiveDate ??
     getDefaultEffectiveDate(ledger, today, changesDates);
   const dateChange: DateChange =
-    original.repeat === 'none' && changesDates
+    wasOneOff && changesDates
       ? { firstDate: edited.date, cadence: edited.cadence }
       : buildDateChange(ledger, original, edited, effectiveDate, today);
   return {

@@ -109,6 +109,7 @@ export function createEntrySchema(
       note: noteSchema,
       repeat: z.custom<RepeatOption>(),
       cadence: cadenceSchema,
+      // `preprocess` only widens the input type to `EndInput`.
       end: z.preprocess((end: EndInput) => end, endSchema),
       isPaid: z.boolean().nullable(),
       reminder: z.custom<ReminderSettings>(),

@@ -2,13 +2,14 @@ import { z } from 'zod';
 import type { LocalDate } from '../local-date';
 import { formatPlainDecimal } from '../money';
 import { LIMITS, type Schedule, type Transaction } from '../records';
-import type { Ledger } from '../schedules/ledger';
+import { hasEnded, type Ledger } from '../schedules/ledger';
 import {
   getDefaultEffectiveDate,
   reviseSchedule,
   type RevisionErrorReason,
   type ScheduleRevision,
 } from '../schedules/revision';
+import { hasOpenPause } from '../schedules/series';
 import { cadenceSchema, toCadenceInput } from './cadence-input';
 import { pickChangedFields } from './changed-fields';
 import {
@@ -48,8 +49,8 @@ const FIELD_BY_REASON: Record<RevisionErrorReason, keyof PlanTermsInput> = {
 };
 
 /** An archive or a payoff cancels the unpaid payments, which leaves nothing to split or move. */
-export function canChangeTerms({ schedule, payments }: Ledger): boolean {
-  return schedule.status !== 'archived' && !payments.isPaidOff;
+export function canChangeTerms(ledger: Ledger): boolean {
+  return !hasEnded(ledger);
 }
 
 export function toPlanInput(
@@ -92,8 +93,9 @@ function createEditedCountSchema(count: number): z.ZodType<number, string> {
 }
 
 function exceedsMaxDate({ schedule, series }: Ledger): boolean {
-  const hasOpenPause = schedule.pauses.some(({ until }) => until === null);
-  return !hasOpenPause && series.length < (schedule.occurrenceCount ?? 0);
+  return (
+    !hasOpenPause(schedule) && series.length < (schedule.occurrenceCount ?? 0)
+  );
 }
 
 /** `openedOn` is the `today` that `toPlanInput` had, so that a due date which has passed since does not read as an edit. */

@@ -12,14 +12,13 @@ import {
   type LocalDate,
   MIN_DATE,
 } from '../local-date';
-import type { Cadence } from '../records';
-import { createDateSequence } from '../recurrence';
-import type { Ledger } from '../schedules/ledger';
+import type { Cadence, Term } from '../records';
+import { createDateSequence, isMonthBased } from '../recurrence';
+import { getEarliestChangeDate, type Ledger } from '../schedules/ledger';
 import {
   listUnpaidOccurrences,
   type Occurrence,
 } from '../schedules/occurrences';
-import { getEarliestPauseDate } from '../schedules/pauses';
 import {
   getDefaultEffectiveDate,
   getEarliestFirstDate,
@@ -63,14 +62,10 @@ export function listEffectiveOccurrences(
   today: LocalDate,
   changesDates: boolean,
 ): Occurrence[] {
-  const earliestDate = changesDates ? getEarliestPauseDate(ledger) : MIN_DATE;
+  const earliestDate = changesDates ? getEarliestChangeDate(ledger) : MIN_DATE;
   return listUnpaidOccurrences(ledger, ALL_DATES, today).filter(
     ({ occurrenceDate }) => occurrenceDate >= earliestDate,
   );
-}
-
-function isMonthBased({ intervalUnit }: Cadence): boolean {
-  return intervalUnit === 'month' || intervalUnit === 'year';
 }
 
 /** Moves the occurrence at `effectiveDate` as the person moved the one shown: 1 to 15 February moves 1 to 15 June. */
@@ -129,6 +124,41 @@ function findFirstPatternDate(
   return getFirstDateFrom({ date, cadence });
 }
 
+/** The unit and the count change together: "Yearly" over a planned "Every 3 months" is not every 3 years. */
+function pickCadenceChange(
+  original: Cadence,
+  edited: Cadence,
+): Partial<Cadence> {
+  const change = pickChangedFields(original, edited);
+  const { intervalUnit, intervalCount } = edited;
+  return 'intervalUnit' in change || 'intervalCount' in change
+    ? { ...change, intervalUnit, intervalCount }
+    : change;
+}
+
+/** Puts the first changed occurrence, which is under `term`, on `moved.date`. */
+function buildMove(
+  moved: DueDates,
+  cadence: Partial<Cadence>,
+  term: Term,
+): DateChange {
+  const { monthDays, monthWeekday } = moved.cadence;
+  const monthStart = getMonthRange(moved.date).from;
+  return {
+    // A weekday selects its own day, so the picked date only selects the month.
+    firstDate: monthWeekday
+      ? getFirstDateFrom({ ...moved, date: monthStart })
+      : moved.date,
+    cadence: {
+      ...cadence,
+      // `firstDate` replaces a single day of the month unless the change names it.
+      ...(monthDays?.length === 1 && { monthDays }),
+      // A later term can have a weekday that the form does not show.
+      ...(term.monthWeekday && { monthWeekday }),
+    },
+  };
+}
+
 /** The date fields of a `TermChange` at `effectiveDate`. Empty when `edited` equals `original`. */
 export function buildDateChange(
   ledger: Ledger,
@@ -139,25 +169,15 @@ export function buildDateChange(
 ): DateChange {
   if (!hasDateChange(original, edited)) return {};
 
-  const cadence = pickChangedFields(original.cadence, edited.cadence);
+  const cadence = pickCadenceChange(original.cadence, edited.cadence);
   if (edited.date !== original.date) {
     // With no dated occurrence, as in a pause, the shown date is the one that moves.
     const isOccurrence = findSeriesIndex(ledger.series, effectiveDate) !== null;
     const moved = isOccurrence
       ? transferMove(original, edited, effectiveDate)
       : edited;
-    // A weekday selects its own day, so the picked date only selects the month.
-    const { monthDays, monthWeekday } = moved.cadence;
-    const monthStart = getMonthRange(moved.date).from;
-    return {
-      firstDate: monthWeekday
-        ? getFirstDateFrom({ ...moved, date: monthStart })
-        : moved.date,
-      // `firstDate` replaces a single day of the month unless the change names it.
-      cadence: monthDays?.length === 1 ? { ...cadence, monthDays } : cadence,
-    };
+    return buildMove(moved, cadence, getTermAt(ledger.schedule, effectiveDate));
   }
-
   if (cadence.monthDays || cadence.monthWeekday) {
     return {
       firstDate: findFirstPatternDate(

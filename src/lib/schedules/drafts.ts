@@ -1,15 +1,9 @@
 import { UNCATEGORIZED_ID } from '../default-categories';
-import type { LocalDate } from '../local-date';
+import { getLaterDate, type LocalDate } from '../local-date';
 import { deriveOverrideId, derivePaymentId } from '../record-ids';
-import type {
-  Draft,
-  OccurrenceOverride,
-  OverrideAction,
-  Schedule,
-  Transaction,
-  TransactionRole,
-} from '../records';
+import { type Draft, LIMITS, type OccurrenceOverride, type OverrideAction, type Schedule, type Transaction, type TransactionRole } from '../records';
 import { splitInstallments } from './installments';
+import type { Occurrence } from './occurrences';
 
 type RequiredScheduleField = 'id' | 'name' | 'currency' | 'startDate';
 
@@ -27,6 +21,8 @@ export type TransactionFields = Pick<
 
 type PaymentFields = Pick<Transaction, 'amountMinor' | 'date' | 'createdVia'> &
   ({ occurrenceDate: LocalDate } | { role: TransactionRole });
+
+const REMAINDER_SUFFIX = ' (rest)';
 
 /** Defaults to an open-ended monthly expense. A one-off has `occurrenceCount` 1. */
 export function buildBillDraft(fields: BillFields): Draft<Schedule> {
@@ -68,6 +64,30 @@ export function buildPlanDraft(fields: PlanFields): Draft<Schedule> {
   });
 }
 
+/** "Still owe the rest": a one-off for the `amountMinor` that a payment left unpaid. */
+export function buildRemainderDraft(
+  id: string,
+  { schedule, date }: Occurrence,
+  amountMinor: number,
+  today: LocalDate,
+): Draft<Schedule> {
+  const baseName = [...schedule.name.replace(REMAINDER_SUFFIX, '')]
+    .slice(0, LIMITS.nameLength - REMAINDER_SUFFIX.length)
+    .join('');
+  return buildBillDraft({
+    id,
+    name: baseName + REMAINDER_SUFFIX,
+    kind: schedule.kind,
+    amountMinor,
+    currency: schedule.currency,
+    categoryId: schedule.categoryId,
+    startDate: getLaterDate(date, today),
+    occurrenceCount: 1,
+    reminderEnabled: schedule.reminderEnabled,
+    reminderDaysBefore: schedule.reminderDaysBefore,
+  });
+}
+
 /** Defaults to an unlinked expense from the editor. */
 export function buildTransactionDraft(
   fields: TransactionFields,
@@ -99,6 +119,15 @@ export function buildPaymentDraft(
     categoryId: schedule.categoryId,
     ...fields,
   });
+}
+
+/** An automatic payment that the person changes no longer loses to a skip or a pause. */
+export function markAsEdited(
+  transaction: Draft<Transaction>,
+): Draft<Transaction> {
+  return transaction.createdVia === 'autopay'
+    ? { ...transaction, createdVia: 'editor' }
+    : transaction;
 }
 
 export function buildOverrideDraft(

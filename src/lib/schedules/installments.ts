@@ -1,9 +1,7 @@
-import { sumNumbers } from '../arrays';
 import type { LocalDate } from '../local-date';
-import { LIMITS, type Schedule, type Transaction } from '../records';
-import { hasIndex } from './index-ranges';
-import { type Ledger, mapPaymentsByIndex } from './ledger';
-import { getOccurrenceAt, getScheduledValues } from './occurrences';
+import type { Schedule, Transaction } from '../records';
+import { isSettled, type Ledger, mapPaymentsByIndex } from './ledger';
+import { getOccurrenceAt, getShownDate } from './occurrences';
 
 export type InstallmentChange = { totalMinor: number; paymentCount: number };
 
@@ -25,13 +23,6 @@ export function splitInstallments(totalMinor: number, count: number): number[] {
   return amounts;
 }
 
-function isSettled(ledger: Ledger, index: number): boolean {
-  return (
-    hasIndex(ledger.paidIndexes, index) ||
-    hasIndex(ledger.skippedIndexes, index)
-  );
-}
-
 /** True for an unsettled payment dated today or later, and for one that has no date yet. */
 function isFutureIndex(
   ledger: Ledger,
@@ -39,10 +30,7 @@ function isFutureIndex(
   today: LocalDate,
 ): boolean {
   if (index >= ledger.series.length) return true;
-  const date =
-    ledger.movedDateByIndex.get(index) ??
-    getScheduledValues(ledger, index).date;
-  return date >= today && !isSettled(ledger, index);
+  return getShownDate(ledger, index) >= today && !isSettled(ledger, index);
 }
 
 /** Splits (new total − paid − overdue) over the future payments. `payments` are the plan's transactions. */
@@ -100,71 +88,4 @@ export function resplitInstallments(
       installmentAmountsMinor: amounts.slice(0, paymentCount),
     },
   };
-}
-
-/**
- * Sets the payment at `index` to `amountMinor` and takes the difference from the last payment backwards.
- * A shortfall with no other unpaid payment adds one. An excess beyond all of them raises the total.
- */
-export function adjustInstallments(
-  ledger: Ledger,
-  index: number,
-  amountMinor: number,
-): Schedule {
-  const { schedule } = ledger;
-  const previousAmounts = schedule.installmentAmountsMinor ?? [];
-  const amounts = [...previousAmounts];
-  let excessMinor = amountMinor - amounts[index]!;
-  amounts[index] = amountMinor;
-
-  for (let other = amounts.length - 1; other >= 0; other -= 1) {
-    const otherMinor = amounts[other]!;
-    if (other === index || otherMinor === 0 || isSettled(ledger, other))
-      continue;
-    const reductionMinor = Math.min(excessMinor, otherMinor);
-    amounts[other] = otherMinor - reductionMinor;
-    excessMinor -= reductionMinor;
-  }
-  if (excessMinor < 0 && amounts.length < LIMITS.occurrenceCount) {
-    amounts.push(-excessMinor);
-  }
-  while (amounts[amounts.length - 1] === 0) amounts.pop();
-
-  return {
-    ...schedule,
-    totalMinor:
-      (schedule.totalMinor ?? 0) +
-      sumNumbers(amounts) -
-      sumNumbers(previousAmounts),
-    occurrenceCount: amounts.length,
-    installmentAmountsMinor: amounts,
-  };
-}
-
-/**
- * An edit of the total spreads a skipped payment's share over the future ones. This takes it back
- * from them when the skip at `index` is undone. Null when no edit spread it.
- */
-export function reclaimSkippedInstallment(
-  ledger: Ledger,
-  index: number,
-): Schedule | null {
-  const { schedule } = ledger;
-  const amounts = schedule.installmentAmountsMinor;
-  if (!amounts || schedule.totalMinor === null) return null;
-
-  const amountMinor = amounts[index]!;
-  const spreadMinor = Math.min(
-    amountMinor,
-    sumNumbers(amounts) - schedule.totalMinor,
-  );
-  if (spreadMinor <= 0) return null;
-
-  const installmentAmountsMinor = [...amounts];
-  installmentAmountsMinor[index] = amountMinor - spreadMinor;
-  const reducedLedger = {
-    ...ledger,
-    schedule: { ...schedule, installmentAmountsMinor },
-  };
-  return adjustInstallments(reducedLedger, index, amountMinor);
 }

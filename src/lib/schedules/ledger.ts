@@ -5,6 +5,7 @@ import {
   countDaysBetween,
   type LocalDate,
   MAX_DATE,
+  MIN_DATE,
 } from '../local-date';
 import {
   type Draft,
@@ -14,6 +15,7 @@ import {
   type Term,
   type Transaction,
 } from '../records';
+import { getIntervalStep, isMonthBased } from '../recurrence';
 import {
   addIndexes,
   getLastIndex,
@@ -52,22 +54,9 @@ export type Ledger = {
   estimatedAmountMinor: number | null;
 };
 
-function shiftByIntervals(
-  date: LocalDate,
-  term: Term,
-  sign: 1 | -1,
-): LocalDate {
-  const count = term.intervalCount * sign;
-  switch (term.intervalUnit) {
-    case 'day':
-      return addDays(date, count);
-    case 'week':
-      return addDays(date, count * 7);
-    case 'month':
-      return addMonths(date, count);
-    case 'year':
-      return addMonths(date, count * 12);
-  }
+function addIntervals(date: LocalDate, term: Term, count: number): LocalDate {
+  const step = getIntervalStep(term) * count;
+  return isMonthBased(term) ? addMonths(date, step) : addDays(date, step);
 }
 
 /** The nearest index less than one interval from `date` that `isAvailable` accepts. A tie goes to the earlier. */
@@ -78,9 +67,9 @@ export function findNearestIndex(
   isAvailable: (index: number) => boolean,
 ): number | null {
   const term = getTermAt(schedule, date);
-  const from = addDays(shiftByIntervals(date, term, -1), 1);
+  const from = addDays(addIntervals(date, term, -1), 1);
   const start = countSeriesDatesBefore(series, from);
-  const end = countSeriesDatesBefore(series, shiftByIntervals(date, term, 1));
+  const end = countSeriesDatesBefore(series, addIntervals(date, term, 1));
 
   let nearestIndex: number | null = null;
   let nearestDistance = Infinity;
@@ -139,6 +128,14 @@ function getUnpaidLowerBound(
   return bound;
 }
 
+/** An archive and a payoff both cancel the unpaid occurrences. */
+export function hasEnded({
+  schedule,
+  payments,
+}: Pick<Ledger, 'schedule' | 'payments'>): boolean {
+  return schedule.status === 'archived' || payments.isPaidOff;
+}
+
 export function buildLedger(
   schedule: Schedule,
   overrides: readonly OccurrenceOverride[],
@@ -171,8 +168,7 @@ export function buildLedger(
     ...skips,
     ...cancelledIndexes,
   ]);
-  const hasEnded = schedule.status === 'archived' || payments.isPaidOff;
-  const unpaidIndexes = hasEnded
+  const unpaidIndexes = hasEnded({ schedule, payments })
     ? []
     : invertRanges(closedIndexes, series.length);
 
@@ -202,6 +198,14 @@ export function buildDraftLedger(draft: Draft<Schedule>): Ledger {
   return buildLedger(schedule, [], EMPTY_PAYMENT_SUMMARY);
 }
 
+/** True when the occurrence at `index` is paid or skipped. */
+export function isSettled(ledger: Ledger, index: number): boolean {
+  return (
+    hasIndex(ledger.paidIndexes, index) ||
+    hasIndex(ledger.skippedIndexes, index)
+  );
+}
+
 /** The index of the last paid or skipped occurrence; -1 when there is none. */
 export function getLastSettledIndex(ledger: Ledger): number {
   return Math.max(
@@ -210,10 +214,12 @@ export function getLastSettledIndex(ledger: Ledger): number {
   );
 }
 
-/** The `occurrenceDate` of the last paid or skipped occurrence. Dates up to it can no longer change. */
-export function getLastSettledDate(ledger: Ledger): LocalDate | null {
+/** The day after the last paid or skipped occurrence. A pause or a date change cannot start earlier. */
+export function getEarliestChangeDate(ledger: Ledger): LocalDate {
   const index = getLastSettledIndex(ledger);
-  return index === -1 ? null : getSeriesDate(ledger.series, index);
+  return index === -1
+    ? MIN_DATE
+    : addDays(getSeriesDate(ledger.series, index), 1);
 }
 
 /** The payment that settles each index. A down payment, a payoff and an unmatched orphan settle none. */

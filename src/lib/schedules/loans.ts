@@ -8,7 +8,11 @@ import {
   toDayNumber,
 } from '../local-date';
 import type { Cadence, Schedule } from '../records';
-import { createDateSequence } from '../recurrence';
+import {
+  createDateSequence,
+  getIntervalStep,
+  isMonthBased,
+} from '../recurrence';
 
 export type LoanTerms = {
   principalMinor: number;
@@ -72,20 +76,20 @@ export function findPlanStart(
   paidCount: number,
   cadence: Cadence,
 ): PlanStart | null {
-  const { intervalUnit, intervalCount, monthWeekday } = cadence;
-  if (intervalUnit === 'day' || intervalUnit === 'week') {
-    const dayStep = intervalCount * (intervalUnit === 'week' ? 7 : 1);
-    const dayNumber = toDayNumber(nextDate) - paidCount * dayStep;
+  const elapsedSteps = paidCount * getIntervalStep(cadence);
+  if (!isMonthBased(cadence)) {
+    const dayNumber = toDayNumber(nextDate) - elapsedSteps;
     if (dayNumber < toDayNumber(MIN_DATE)) return null;
     return { startDate: fromDayNumber(dayNumber), monthDays: null };
   }
 
-  const monthStep = intervalCount * (intervalUnit === 'year' ? 12 : 1);
-  const earliestMonth = getMonthNumber(nextDate) - paidCount * monthStep;
+  const earliestMonth = getMonthNumber(nextDate) - elapsedSteps;
   if (earliestMonth < getMonthNumber(MIN_DATE)) return null;
 
   const anchorDay = getDayOfMonth(nextDate);
-  const monthDays = monthWeekday ? null : (cadence.monthDays ?? [anchorDay]);
+  const monthDays = cadence.monthWeekday
+    ? null
+    : (cadence.monthDays ?? [anchorDay]);
   const sequence = createDateSequence({
     ...cadence,
     monthDays,

@@ -84,6 +84,29 @@ export function getScheduledValues(
   };
 }
 
+/** The date shown for the occurrence at `index`. */
+export function getShownDate(ledger: Ledger, index: number): LocalDate {
+  return (
+    ledger.movedDateByIndex.get(index) ?? getScheduledValues(ledger, index).date
+  );
+}
+
+/** The number of occurrences whose weekend-shifted date is before `date`, ignoring moves. */
+export function countScheduledBefore(ledger: Ledger, date: LocalDate): number {
+  const { series } = ledger;
+  let count = countSeriesDatesBefore(
+    series,
+    addDays(date, -series.maxShiftDays),
+  );
+  while (
+    count < series.length &&
+    getScheduledValues(ledger, count).date < date
+  ) {
+    count += 1;
+  }
+  return count;
+}
+
 function buildOccurrence(
   ledger: Ledger,
   index: number,
@@ -232,6 +255,13 @@ export function findOccurrence(
 
 export function isUnpaid({ state }: Occurrence): boolean {
   return state === 'due' || state === 'overdue';
+}
+
+/** True when autopay covers the date shown. */
+export function hasAutopay({ schedule, date }: Occurrence): boolean {
+  return (
+    schedule.autopayStartDate !== null && date >= schedule.autopayStartDate
+  );
 }
 
 /** Today, or the due date when the occurrence is overdue. */

@@ -7,7 +7,8 @@ import {
   MIN_DATE,
 } from '../local-date';
 import type { Pause, Schedule } from '../records';
-import { getLastSettledDate, type Ledger } from './ledger';
+import { getEarliestChangeDate, type Ledger } from './ledger';
+import { listUnpaidOccurrences } from './occurrences';
 
 export type PauseErrorReason =
   | 'resumeNotAfterStart'
@@ -41,10 +42,17 @@ function endPause(pauses: Pause[], pause: Pause, date: LocalDate): Pause[] {
     .filter(({ from, until }) => until === null || from < until);
 }
 
-/** A pause begins after the last paid or skipped occurrence. */
-export function getEarliestPauseDate(ledger: Ledger): LocalDate {
-  const lastSettledDate = getLastSettledDate(ledger);
-  return lastSettledDate ? addDays(lastSettledDate, 1) : MIN_DATE;
+export { getEarliestChangeDate as getEarliestPauseDate };
+
+/** Today, or later when that would remove a settled occurrence or an overdue one that is shown early. */
+export function getDefaultPauseDate(
+  ledger: Ledger,
+  today: LocalDate,
+): LocalDate {
+  const pastDates = { from: MIN_DATE, to: addDays(today, -1) };
+  return listUnpaidOccurrences(ledger, pastDates, today)
+    .map(({ occurrenceDate }) => addDays(occurrenceDate, 1))
+    .reduce(getLaterDate, getLaterDate(today, getEarliestChangeDate(ledger)));
 }
 
 /** The pause that covers `today`, or else the next one. */
@@ -61,7 +69,7 @@ export function applyPause(ledger: Ledger, pause: Pause): PauseResult {
   if (pause.until !== null && pause.until <= pause.from) {
     return { ok: false, reason: 'resumeNotAfterStart' };
   }
-  if (pause.from < getEarliestPauseDate(ledger)) {
+  if (pause.from < getEarliestChangeDate(ledger)) {
     return { ok: false, reason: 'laterOccurrenceSettled' };
   }
   const { schedule } = ledger;
@@ -78,7 +86,7 @@ export function applyResume(ledger: Ledger, today: LocalDate): PauseResult {
   if (!pause) return { ok: true, schedule };
 
   const isCounted = schedule.occurrenceCount !== null;
-  if (isCounted && pause.from < getEarliestPauseDate(ledger)) {
+  if (isCounted && pause.from < getEarliestChangeDate(ledger)) {
     return { ok: false, reason: 'laterOccurrenceSettled' };
   }
   return {
@@ -90,7 +98,7 @@ export function applyResume(ledger: Ledger, today: LocalDate): PauseResult {
 /** Also pauses the schedule, so that unarchiving does not make the dates in between overdue. */
 export function applyArchive(ledger: Ledger, today: LocalDate): Schedule {
   const { schedule } = ledger;
-  const from = getLaterDate(today, getEarliestPauseDate(ledger));
+  const from = getDefaultPauseDate(ledger, today);
   return {
     ...schedule,
     status: 'archived',

@@ -1,11 +1,6 @@
-import { type CurrencyCode, getCurrencyExponent } from '../currencies';
 import { addDays, getLaterDate, type LocalDate, MIN_DATE } from '../local-date';
-import type {
-  Draft,
-  OccurrenceOverride,
-  Schedule,
-  Transaction,
-} from '../records';
+import type { OccurrenceOverride, Schedule, Transaction } from '../records';
+import { changeCurrency } from './currency-change';
 import { isOneOff } from './descriptions';
 import { buildOverrideDraft } from './drafts';
 import { clipRanges, getLastIndex } from './index-ranges';
@@ -14,15 +9,21 @@ import {
   type InstallmentErrorReason,
   resplitInstallments,
 } from './installments';
-import { buildLedger, getLastSettledIndex, type Ledger } from './ledger';
-import { getEarliestPauseDate } from './pauses';
-import { addPaymentsToSummary, EMPTY_PAYMENT_SUMMARY } from './payment-summary';
-import { findNextUnpaidOccurrence } from './schedule-progress';
 import {
-  buildSeries,
+  buildLedger,
+  getEarliestChangeDate,
+  getLastSettledIndex,
+  type Ledger,
+} from './ledger';
+import { countScheduledBefore, getShownDate } from './occurrences';
+import { addPaymentsToSummary, EMPTY_PAYMENT_SUMMARY } from './payment-summary';
+import {
+  buildUnboundedSeries,
   countSeriesDatesBefore,
   findSeriesIndex,
   getSeriesDate,
+  hasOpenPause,
+  type Series,
 } from './series';
 import { applyTermChange, isDateChange, type TermChange } from './term-change';
 import { getTermAt, hasSameFrequency } from './terms';
@@ -67,31 +68,32 @@ export type RevisionErrorReason =
 export type RevisionResult =
   { ok: true; ledger: Ledger } | { ok: false; reason: RevisionErrorReason };
 
-/** The first unpaid occurrence from today that the edit may start at. */
+/** The first unpaid occurrence from today that the edit may start at, in series order. */
 export function getDefaultEffectiveDate(
   ledger: Ledger,
   today: LocalDate,
   changesDates: boolean,
 ): LocalDate {
-  const earliestDate = changesDates ? getEarliestPauseDate(ledger) : MIN_DATE;
-  let next = findNextUnpaidOccurrence(ledger, today, today);
-  while (next && next.occurrenceDate < earliestDate) {
-    next = findNextUnpaidOccurrence(ledger, addDays(next.date, 1), today);
-  }
-  if (next) return next.occurrenceDate;
-
-  // The next occurrence is beyond the projection, or the schedule is paused, or all that remains is overdue.
   const { schedule, series, unpaidIndexes } = ledger;
-  const isPaused = schedule.pauses.some(({ until }) => until === null);
-  const startIndex = countSeriesDatesBefore(
-    series,
-    getLaterDate(today, earliestDate),
+  const earliestDate = changesDates ? getEarliestChangeDate(ledger) : MIN_DATE;
+  // Only the latest past occurrence counts as upcoming when it is postponed: an edit from an earlier one would change those after it.
+  const startIndex = Math.max(
+    countScheduledBefore(ledger, today) - 1,
+    countSeriesDatesBefore(series, earliestDate),
   );
-  const index =
-    clipRanges(unpaidIndexes, startIndex, Infinity)[0]?.[0] ??
-    getLastIndex(unpaidIndexes);
+  for (const [start, end] of clipRanges(unpaidIndexes, startIndex, Infinity)) {
+    for (let index = start; index < end; index += 1) {
+      if (getShownDate(ledger, index) >= today)
+        return getSeriesDate(series, index);
+    }
+  }
+
+  // The schedule is paused or finished, or all that remains is overdue.
+  const lastIndex = getLastIndex(unpaidIndexes);
   const fallbackDate =
-    isPaused || index === -1 ? today : getSeriesDate(series, index);
+    hasOpenPause(schedule) || lastIndex === -1
+      ? today
+      : getSeriesDate(series, lastIndex);
   return getLaterDate(fallbackDate, earliestDate);
 }
 
@@ -106,72 +108,41 @@ export function getEarliestFirstDate(
     : addDays(getSeriesDate(series, previousIndex), 1);
 }
 
-/** Keeps each amount's face value when the exponent changes: 30.00 USD becomes 30 JPY. */
-function changeCurrency(ledger: Ledger, currency: CurrencyCode): Ledger {
-  const { schedule } = ledger;
-  const factor =
-    10 **
-    (getCurrencyExponent(currency) - getCurrencyExponent(schedule.currency));
-  const rescaleAmount = (amountMinor: number): number =>
-    amountMinor && Math.max(1, Math.round(amountMinor * factor));
-  const amounts = schedule.installmentAmountsMinor?.map(rescaleAmount) ?? null;
+/** Moves `endDate` with the day, so that the last month is neither lost nor doubled. */
+function remapEndDate(
+  endDate: LocalDate | null,
+  oldSeries: Series,
+  newSeries: Series,
+): LocalDate | null {
+  if (endDate === null) return null;
+  const oldCount = countSeriesDatesBefore(oldSeries, addDays(endDate, 1));
+  const newCount = countSeriesDatesBefore(newSeries, addDays(endDate, 1));
+  return oldCount === newCount || oldCount === 0 || oldCount > newSeries.length
+    ? endDate
+    : getSeriesDate(newSeries, oldCount - 1);
+}
 
-  const changedSchedule = {
-    ...schedule,
-    currency,
-    amountMinor: rescaleAmount(schedule.amountMinor),
-    totalMinor: amounts?.reduce((total, amount) => total + amount) ?? null,
-    installmentAmountsMinor: amounts,
-    previousTerms: schedule.previousTerms.map((term) => ({
-      ...term,
-      amountMinor: rescaleAmount(term.amountMinor),
-    })),
+/** Gives `override` the new date of its occurrence. Null when it has no occurrence. */
+function remapOverride(
+  override: OccurrenceOverride,
+  oldSeries: Series,
+  newSeries: Series,
+): OccurrenceOverride | null {
+  const { scheduleId, occurrenceDate, action, updatedAt } = override;
+  const index = findSeriesIndex(oldSeries, occurrenceDate);
+  if (index === null || index >= newSeries.length) return null;
+
+  const date = getSeriesDate(newSeries, index);
+  return {
+    ...buildOverrideDraft(scheduleId, date, action, override),
+    updatedAt,
   };
-  const overrides = ledger.overrides.map((override) => ({
-    ...override,
-    amountMinor: override.amountMinor && rescaleAmount(override.amountMinor),
-  }));
-  return buildLedger(changedSchedule, overrides, ledger.payments);
-}
-
-/** Moves the end date with the day, so that the last month is neither lost nor doubled. */
-function preserveLength(schedule: Schedule, length: number): Schedule {
-  if (schedule.endDate === null || length === 0) return schedule;
-  if (buildSeries(schedule).length === length) return schedule;
-
-  const endlessSeries = buildSeries({ ...schedule, endDate: null });
-  return endlessSeries.length > length
-    ? { ...schedule, endDate: getSeriesDate(endlessSeries, length - 1) }
-    : schedule;
-}
-
-/** Gives each override from `effectiveDate` the new date of its occurrence. */
-function followDateChange(
-  ledger: Ledger,
-  schedule: Schedule,
-  effectiveDate: LocalDate,
-): OccurrenceOverride[] {
-  const series = buildSeries(schedule);
-  return ledger.overrides.flatMap((override) => {
-    if (override.occurrenceDate < effectiveDate) return [override];
-    const index = findSeriesIndex(ledger.series, override.occurrenceDate);
-    if (index === null || index >= series.length) return [];
-
-    const date = getSeriesDate(series, index);
-    const draft: Draft<OccurrenceOverride> = buildOverrideDraft(
-      schedule.id,
-      date,
-      override.action,
-      override,
-    );
-    return [{ ...override, ...draft }];
-  });
 }
 
 function changeTerms(ledger: Ledger, change: TermChange): RevisionResult {
   const { effectiveDate, firstDate } = change;
   const changesDates = isDateChange(change);
-  if (changesDates && effectiveDate < getEarliestPauseDate(ledger)) {
+  if (changesDates && effectiveDate < getEarliestChangeDate(ledger)) {
     return { ok: false, reason: 'laterOccurrenceSettled' };
   }
   if (firstDate && firstDate < getEarliestFirstDate(ledger, effectiveDate)) {
@@ -183,8 +154,16 @@ function changeTerms(ledger: Ledger, change: TermChange): RevisionResult {
   const previousTerm = getTermAt(ledger.schedule, effectiveDate);
   const changedTerm = getTermAt(schedule, effectiveDate);
   if (changesDates && hasSameFrequency(previousTerm, changedTerm)) {
-    schedule = preserveLength(schedule, ledger.series.length);
-    overrides = followDateChange(ledger, schedule, effectiveDate);
+    // A new day can enter or leave a pause, so occurrences are paired with the pauses left out.
+    const oldSeries = buildUnboundedSeries(ledger.schedule);
+    const newSeries = buildUnboundedSeries(schedule);
+    const endDate = remapEndDate(schedule.endDate, oldSeries, newSeries);
+    schedule = { ...schedule, endDate };
+    overrides = overrides.flatMap((override) =>
+      override.occurrenceDate < effectiveDate
+        ? override
+        : (remapOverride(override, oldSeries, newSeries) ?? []),
+    );
   }
   // A one-off's only occurrence is the bill itself, so the edit replaces "Change this one".
   if (isOneOff(ledger.schedule)) {
@@ -209,8 +188,9 @@ export function reviseSchedule(
 ): RevisionResult {
   const original = originalLedger.schedule;
   const { currency = original.currency, kind = original.kind } = details;
-  const changesUnit = currency !== original.currency || kind !== original.kind;
-  if (changesUnit && payments.length > 0) {
+  const changesLockedField =
+    currency !== original.currency || kind !== original.kind;
+  if (changesLockedField && payments.length > 0) {
     return { ok: false, reason: 'lockedByPayments' };
   }
 

@@ -1,15 +1,15 @@
 import { sumNumbers } from '../arrays';
 import { type LocalDate, MAX_DATE } from '../local-date';
 import { countIndexes, getLastIndex } from './index-ranges';
-import type { Ledger } from './ledger';
+import { hasEnded, type Ledger } from './ledger';
 import {
-  getOccurrenceAt,
   getScheduledAmount,
+  getShownDate,
   isOpenEnded,
   listUnpaidOccurrences,
   type Occurrence,
 } from './occurrences';
-import { isDatePaused } from './series';
+import { hasOpenPause, isDatePaused } from './series';
 import { sumUnpaidBefore, type UnpaidTotal } from './unpaid-totals';
 
 export type ScheduleStatus = 'active' | 'paused' | 'completed' | 'archived';
@@ -18,7 +18,6 @@ export type ScheduleProgress = {
   /** The sum of linked transactions, including a down payment and a payoff. */
   paidMinor: number;
   paidCount: number;
-  skippedCount: number;
   /** Unpaid, non-skipped occurrences. Null for an open-ended schedule. */
   remaining: UnpaidTotal | null;
   /** The last unpaid date. Null when the schedule is open-ended, finished, or paused with no resume date. */
@@ -27,10 +26,13 @@ export type ScheduleProgress = {
 
 /** The amounts of counted occurrences that have no date yet, because a pause has no resume date. */
 function listUndatedAmounts(ledger: Ledger): number[] {
-  const { schedule, series, payments } = ledger;
-  const hasOpenPause = schedule.pauses.some(({ until }) => until === null);
-  const hasEnded = schedule.status === 'archived' || payments.isPaidOff;
-  if (!hasOpenPause || hasEnded || schedule.occurrenceCount === null) return [];
+  const { schedule, series } = ledger;
+  if (
+    !hasOpenPause(schedule) ||
+    hasEnded(ledger) ||
+    schedule.occurrenceCount === null
+  )
+    return [];
 
   return Array.from(
     { length: schedule.occurrenceCount - series.length },
@@ -46,7 +48,7 @@ function isCompleted(ledger: Ledger, today: LocalDate): boolean {
   const canResumeBeforeEnd =
     schedule.endDate !== null &&
     schedule.endDate >= today &&
-    schedule.pauses.some(({ until }) => until === null);
+    hasOpenPause(schedule);
   return !canResumeBeforeEnd && listUndatedAmounts(ledger).length === 0;
 }
 
@@ -59,6 +61,14 @@ export function getScheduleStatus(
   return isDatePaused(ledger.schedule.pauses, today) ? 'paused' : 'active';
 }
 
+/** A move can put another occurrence after the one with the last index. */
+function findLastDueDate(ledger: Ledger, today: LocalDate): LocalDate | null {
+  const lastIndex = getLastIndex(ledger.unpaidIndexes);
+  if (lastIndex === -1) return null;
+  const range = { from: getShownDate(ledger, lastIndex), to: MAX_DATE };
+  return listUnpaidOccurrences(ledger, range, today).at(-1)?.date ?? null;
+}
+
 export function getScheduleProgress(
   ledger: Ledger,
   today: LocalDate,
@@ -66,7 +76,6 @@ export function getScheduleProgress(
   const paidProgress = {
     paidMinor: ledger.payments.paidMinor,
     paidCount: countIndexes(ledger.paidIndexes),
-    skippedCount: countIndexes(ledger.skippedIndexes),
   };
   if (isOpenEnded(ledger.schedule)) {
     return { ...paidProgress, remaining: null, lastDueDate: null };
@@ -74,7 +83,6 @@ export function getScheduleProgress(
 
   const dated = sumUnpaidBefore(ledger, MAX_DATE);
   const undatedAmounts = listUndatedAmounts(ledger);
-  const lastIndex = getLastIndex(ledger.unpaidIndexes);
   return {
     ...paidProgress,
     remaining: {
@@ -82,9 +90,7 @@ export function getScheduleProgress(
       amountMinor: dated.amountMinor + sumNumbers(undatedAmounts),
     },
     lastDueDate:
-      undatedAmounts.length > 0
-        ? null
-        : (getOccurrenceAt(ledger, lastIndex, today)?.date ?? null),
+      undatedAmounts.length > 0 ? null : findLastDueDate(ledger, today),
   };
 }
 

@@ -81,6 +81,16 @@ export function buildSeries(schedule: Draft<Schedule>): Series {
   };
 }
 
+/** The dates that the terms generate with no pause and no end. */
+export function buildUnboundedSeries(schedule: Draft<Schedule>): Series {
+  return buildSeries({
+    ...schedule,
+    pauses: [],
+    endDate: null,
+    occurrenceCount: null,
+  });
+}
+
 export function getSegment(
   { segments, length }: Series,
   index: number,
@@ -129,4 +139,9 @@ export function isDatePaused(pauses: Pause[], date: LocalDate): boolean {
   return pauses.some(
     ({ from, until }) => date >= from && (until === null || date < until),
   );
+}
+
+/** True when a pause has no resume date, so the series stops there. */
+export function hasOpenPause({ pauses }: Draft<Schedule>): boolean {
+  return pauses.some(({ until }) => until === null);
 }

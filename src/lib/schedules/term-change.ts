@@ -6,7 +6,7 @@ import {
   MAX_DATE,
 } from '../local-date';
 import type { Cadence, Schedule, Term } from '../records';
-import { createDateSequence } from '../recurrence';
+import { createDateSequence, isMonthBased } from '../recurrence';
 import {
   buildTermFields,
   countTermDates,
@@ -28,10 +28,6 @@ export type TermChange = {
 
 export function isDateChange({ firstDate, cadence }: TermChange): boolean {
   return firstDate !== undefined || Object.keys(cadence ?? {}).length > 0;
-}
-
-function isMonthBased({ intervalUnit }: Term): boolean {
-  return intervalUnit === 'month' || intervalUnit === 'year';
 }
 
 /** The term's date that is `offset` occurrences after its first on or after `from`. */
@@ -89,37 +85,43 @@ function changeLaterWindow(
   window: TermWindow,
   previous: TermWindow,
   changedPrevious: TermWindow,
-  change: TermChange,
+  { firstDate, cadence }: TermChange,
 ): TermWindow {
+  const { term, until } = window;
+  const keepsFrequency = hasSameFrequency(previous.term, changedPrevious.term);
+  const ownFrom = getLaterDate(window.from, changedPrevious.from);
   // A price that rose with June's bill still rises with June's bill, whichever day that now is.
-  const from = hasSameFrequency(previous.term, changedPrevious.term)
+  const from = keepsFrequency
     ? getTermDate(
         changedPrevious.term,
         changedPrevious.from,
         countTermDates(previous.term, previous.from, previous.until),
       )
-    : getLaterDate(window.from, changedPrevious.from);
+    : ownFrom;
 
-  const { amountMinor, weekendAdjustment } = window.term;
+  // A new frequency replaces planned dates, which would otherwise restart the interval. A new day replaces a planned day.
   const inheritsPattern =
-    hasSamePattern(previous.term, window.term) ||
-    (change.firstDate !== undefined &&
-      hasSameFrequency(previous.term, window.term));
+    !keepsFrequency ||
+    hasSamePattern(previous.term, term) ||
+    (firstDate !== undefined && hasSameFrequency(previous.term, term));
   if (inheritsPattern) {
-    const term = { ...changedPrevious.term, amountMinor, weekendAdjustment };
+    const { amountMinor, weekendAdjustment } = term;
+    const inherited = {
+      ...changedPrevious.term,
+      amountMinor,
+      weekendAdjustment,
+    };
+    return { term: applyCadence(inherited, cadence), from, until };
+  }
+  if (firstDate !== undefined) {
     return {
-      term: applyCadence(term, change.cadence),
+      term: applyCadence(moveTermStart(term, from), cadence),
       from,
-      until: window.until,
+      until,
     };
   }
-
-  const startedTerm = change.firstDate
-    ? moveTermStart(window.term, from)
-    : restartTerm(window.term, window.from);
-  const term = applyCadence(startedTerm, change.cadence);
-  const ownFrom = getLaterDate(window.from, changedPrevious.from);
-  return { term, from: change.firstDate ? from : ownFrom, until: window.until };
+  const restarted = restartTerm(term, window.from);
+  return { term: applyCadence(restarted, cadence), from: ownFrom, until };
 }
 
 function changeDates(windows: TermWindow[], change: TermChange): TermWindow[] {

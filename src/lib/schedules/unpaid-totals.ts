@@ -1,5 +1,5 @@
 import { sumNumbers } from '../arrays';
-import { addDays, type LocalDate } from '../local-date';
+import type { LocalDate } from '../local-date';
 import {
   clipRanges,
   countIndexes,
@@ -8,11 +8,11 @@ import {
 } from './index-ranges';
 import type { Ledger } from './ledger';
 import {
+  countScheduledBefore,
   getOccurrenceAt,
   getScheduledAmount,
   getScheduledValues,
 } from './occurrences';
-import { countSeriesDatesBefore } from './series';
 
 export type UnpaidTotal = { count: number; amountMinor: number };
 
@@ -36,22 +36,6 @@ export function sumScheduledAmounts(
         getScheduledAmount(ledger, term, startIndex),
     ),
   );
-}
-
-/** The number of occurrences whose weekend-shifted date is before `date`, ignoring moves. */
-function countScheduledBefore(ledger: Ledger, date: LocalDate): number {
-  const { series } = ledger;
-  let count = countSeriesDatesBefore(
-    series,
-    addDays(date, -series.maxShiftDays),
-  );
-  while (
-    count < series.length &&
-    getScheduledValues(ledger, count).date < date
-  ) {
-    count += 1;
-  }
-  return count;
 }
 
 /** The unpaid occurrences shown before `date`, without listing them. With today as `date`, the overdue ones. */

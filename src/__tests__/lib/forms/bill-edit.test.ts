@@ -5,8 +5,8 @@ import {
   isEmptyRevision,
 } from '../../../lib/forms/bill-edit';
 import { getDateInMonth, getMonthNumber } from '../../../lib/local-date';
-import { buildBillDraft } from '../../../lib/schedules/drafts';
-import { buildDraftLedger } from '../../../lib/schedules/ledger';
+import { buildBillDraft, buildOverrideDraft } from '../../../lib/schedules/drafts';
+import { buildDraftLedger, buildLedger } from '../../../lib/schedules/ledger';
 import { listPreviewOccurrences } from '../../../lib/schedules/previews';
 import { reviseSchedule } from '../../../lib/schedules/revision';
 import { getSeriesDate } from '../../../lib/schedules/series';
@@ -124,6 +124,38 @@ it.each([
   (effectiveDate, expectedDates) => {
     const ledger = buildBill({ startDate: '2027-01-01', monthDays: [1, 15] });
     const edit = { cadence: { monthDays: [5, 20] }, effectiveDate };
+
+    expect(listRevisedDates(ledger, edit, 3)).toEqual(expectedDates);
+  },
+);
+
+it('repeats a moved one-off from the date shown', () => {
+  const { schedule, payments } = buildBill({ occurrenceCount: 1 });
+  const move = buildOverrideDraft('bill', '2027-01-20', 'move', { movedToDate: '2027-01-25' });
+  const ledger = buildLedger(schedule, [move], payments);
+
+  expect(listRevisedDates(ledger, { repeat: 'month' }, 2)).toEqual(['2027-01-25', '2027-02-25']);
+});
+
+it.each([
+  [
+    'Yearly over every 3 months',
+    { intervalCount: 3 },
+    { cadence: { intervalUnit: 'year' }, effectiveDate: '2027-02-20' },
+    ['2027-01-20', '2027-02-20', '2028-02-20'],
+  ],
+  [
+    'a date over a weekday',
+    { monthWeekday: { ordinal: 1, weekday: 1 } },
+    { date: '2027-01-25', effectiveDate: '2027-02-01' },
+    ['2027-01-20', '2027-02-25', '2027-03-25'],
+  ],
+])(
+  'applies what the form shows to a later term with other dates: %s',
+  (_, cadence, edit, expectedDates) => {
+    const plannedEdit = { cadence, effectiveDate: '2027-02-20' };
+    const revision = buildRevision(buildBill(), plannedEdit);
+    const { ledger } = reviseSchedule(buildBill(), [], revision, TODAY);
 
     expect(listRevisedDates(ledger, edit, 3)).toEqual(expectedDates);
   },

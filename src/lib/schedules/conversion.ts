@@ -1,0 +1,42 @@
+import { countDaysBetween, type LocalDate } from '../local-date';
+import { derivePaymentId } from '../record-ids';
+import type { Draft, Schedule, Transaction } from '../records';
+import { getIntervalStep, isMonthBased } from '../recurrence';
+import { markAsEdited } from './drafts';
+import { findNearestIndex } from './ledger';
+import { buildSeries, getSeriesDate } from './series';
+
+const MAX_EARLY_DAY_COUNT = 7;
+
+/** False for a payment so far ahead of the start that it belongs to the period before. */
+function canSettleOccurrence(
+  schedule: Draft<Schedule>,
+  date: LocalDate,
+): boolean {
+  const earlyDayCount = countDaysBetween(date, schedule.startDate);
+  return (
+    earlyDayCount <= MAX_EARLY_DAY_COUNT &&
+    (isMonthBased(schedule) || earlyDayCount < getIntervalStep(schedule) / 2)
+  );
+}
+
+/** Makes `transaction` a payment of the bill, which settles the nearest occurrence if it can. */
+export function linkTransaction(
+  transaction: Transaction,
+  schedule: Draft<Schedule>,
+): Draft<Transaction> {
+  const series = buildSeries(schedule);
+  const index = canSettleOccurrence(schedule, transaction.date)
+    ? findNearestIndex(schedule, series, transaction.date, () => true)
+    : null;
+  const occurrenceDate = index === null ? null : getSeriesDate(series, index);
+  return {
+    ...markAsEdited(transaction),
+    id: occurrenceDate
+      ? derivePaymentId(schedule.id, occurrenceDate)
+      : transaction.id,
+    scheduleId: schedule.id,
+    occurrenceDate,
+    role: null,
+  };
+}
