@@ -1,10 +1,15 @@
-import type { LocalDate } from '../lib/local-date';
+import { getEarlierDate, type LocalDate, toLocalDate } from '../lib/local-date';
 import type { Draft, Transaction } from '../lib/records';
 import { buildPaymentDraft } from '../lib/schedules/drafts';
 import type { Ledger } from '../lib/schedules/ledger';
 import { listUnpaidOccurrences } from '../lib/schedules/occurrences';
 import type { ChangeSet } from './changes';
 import type { Database } from './database';
+import {
+  isTombstone,
+  type RecordVersion,
+  selectVersionsByIds,
+} from './record-writer';
 
 /** A payment for each unpaid occurrence from the day that autopay was switched on through `today`. */
 export function listAutopayDrafts(
@@ -26,7 +31,17 @@ export function listAutopayDrafts(
   );
 }
 
-/** Only inserts absent ids, so a payment that was deleted is never posted again. */
+/** True for the tombstone of an advance payment. Autopay had posted nothing by then, so the deletion did not refuse it. */
+function isDeletedBeforeDue(
+  { date, occurrenceDate }: Draft<Transaction>,
+  version: RecordVersion | undefined,
+): boolean {
+  if (!version || !isTombstone(version)) return false;
+  const deletionDate = toLocalDate(new Date(version.updatedAt));
+  return deletionDate < getEarlierDate(date, occurrenceDate ?? date);
+}
+
+/** A payment that was deleted on or after its due date is never posted again. */
 export function postAutopayPayments(
   database: Database,
   today: LocalDate,
@@ -36,6 +51,14 @@ export function postAutopayPayments(
     const drafts = ledgers.flatMap((ledger) =>
       listAutopayDrafts(ledger, today),
     );
+    const ids = drafts.map(({ id }) => id);
+    const versionById = await selectVersionsByIds(session, 'transaction', ids);
     await session.insertAbsentRecords('transaction', drafts);
+    await session.reviveRecords(
+      'transaction',
+      drafts.filter((draft) =>
+        isDeletedBeforeDue(draft, versionById.get(draft.id)),
+      ),
+    );
   });
 }

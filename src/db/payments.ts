@@ -1,7 +1,10 @@
 import type { LocalDate } from '../lib/local-date';
 import { deriveRemainderId } from '../lib/record-ids';
 import { LIMITS } from '../lib/records';
-import { buildPaymentDraft, buildRemainderDraft } from '../lib/schedules/drafts';
+import {
+  buildPaymentDraft,
+  buildRemainderDraft,
+} from '../lib/schedules/drafts';
 import { adjustInstallments } from '../lib/schedules/installment-adjustment';
 import {
   findOccurrence,

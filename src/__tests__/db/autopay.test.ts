@@ -1,20 +1,26 @@
+import { createFakeClock } from '../../../dev/clock.fake';
 import { postAutopayPayments } from '../../db/autopay';
 import { deleteSchedule } from '../../db/schedules';
 import { deleteTransaction, updateTransaction } from '../../db/transactions';
+import { undoChanges } from '../../db/undo';
+import { toLocalDate } from '../../lib/local-date';
 import { LOWEST_TIMESTAMP } from '../../lib/records';
 import { buildOverrideDraft } from '../../lib/schedules/drafts';
 import {
   addBill,
   openTestDatabase,
+  payOccurrence,
   readLedger,
   readTransactions,
   TODAY,
 } from '../support/test-database';
 
+let clock;
 let database;
 let scheduleId;
 beforeEach(async () => {
-  database = await openTestDatabase();
+  clock = createFakeClock(`${TODAY}T08:00`);
+  database = await openTestDatabase({ clock });
   scheduleId = await addBill(database, {
     startDate: '2026-11-05',
     autopayStartDate: '2026-12-20',
@@ -47,6 +53,38 @@ it('never posts a deleted payment again', async () => {
   await deleteTransaction(database, (await readTransactions(database))[0].id);
   await postAutopayPayments(database, TODAY);
   expect(await readTransactions(database)).toEqual([]);
+});
+
+describe('after an advance payment was undone', () => {
+  const DUE_DATE = '2027-02-05';
+  const readPayment = async () => (await readTransactions(database))[1];
+
+  beforeEach(async () => {
+    await undoChanges(
+      database,
+      await payOccurrence(database, scheduleId, DUE_DATE),
+    );
+    clock.setNow(`${DUE_DATE}T08:00`);
+    await postAutopayPayments(database, DUE_DATE);
+  });
+
+  it('records the payment on its due date', async () => {
+    expect(await readPayment()).toMatchObject({
+      date: DUE_DATE,
+      createdVia: 'autopay',
+    });
+  });
+
+  it('stamps it with the day of the Undo, so that any later edit wins', async () => {
+    const { updatedAt } = await readPayment();
+    expect(toLocalDate(new Date(updatedAt))).toBe(TODAY);
+  });
+
+  it('does not post it again once it is deleted', async () => {
+    await deleteTransaction(database, (await readPayment()).id);
+    await postAutopayPayments(database, DUE_DATE);
+    expect(await readPayment()).toBeUndefined();
+  });
 });
 
 it('ignores an unedited payment whose occurrence is skipped', async () => {

@@ -61,17 +61,29 @@ describe('skipping', () => {
 
 describe("undoing a skip after an edit spread a skipped payment's share", () => {
   let scheduleId;
-  const readAmounts = async () => (await readUnpaid(database, scheduleId)).map(([, amount]) => amount);
+  const readAmounts = async () =>
+    (await readUnpaid(database, scheduleId)).map(([, amount]) => amount);
 
   beforeEach(async () => {
-    scheduleId = await addPlan(database, { totalMinor: 40_000, occurrenceCount: 4 });
-    await skipOccurrence(database, { scheduleId, occurrenceDate: '2027-01-20' }, TODAY);
+    scheduleId = await addPlan(database, {
+      totalMinor: 40_000,
+      occurrenceCount: 4,
+    });
+    await skipOccurrence(
+      database,
+      { scheduleId, occurrenceDate: '2027-01-20' },
+      TODAY,
+    );
     const installments = { totalMinor: 45_000, paymentCount: 4 };
     await updateSchedule(database, scheduleId, { installments }, TODAY);
   });
 
   it('takes that share back from the last payment', async () => {
-    await unskipOccurrence(database, { scheduleId, occurrenceDate: '2027-01-20' }, TODAY);
+    await unskipOccurrence(
+      database,
+      { scheduleId, occurrenceDate: '2027-01-20' },
+      TODAY,
+    );
     expect(await readAmounts()).toEqual([10_000, 15_000, 15_000, 5000]);
   });
 
@@ -141,9 +153,17 @@ describe('overrideOccurrence', () => {
   });
 
   it('changes nothing when the occurrence was paid meanwhile', async () => {
-    const key = { scheduleId: await addPlan(database), occurrenceDate: '2027-01-20' };
+    const key = {
+      scheduleId: await addPlan(database),
+      occurrenceDate: '2027-01-20',
+    };
     await payOccurrence(database, key.scheduleId, key.occurrenceDate);
-    const { changes } = await overrideOccurrence(database, key, { amountMinor: 1000, date: '2027-01-25' }, TODAY);
+    const { changes } = await overrideOccurrence(
+      database,
+      key,
+      { amountMinor: 1000, date: '2027-01-25' },
+      TODAY,
+    );
     expect(changes).toEqual([]);
   });
 
@@ -154,8 +174,15 @@ describe('overrideOccurrence', () => {
     'ends a plan whose payment of %s is moved to %s on %s',
     async (occurrenceDate, date, lastDueDate) => {
       const scheduleId = await addPlan(database, { totalMinor: 9000 });
-      await overrideOccurrence(database, { scheduleId, occurrenceDate }, { amountMinor: 3000, date }, TODAY);
-      expect(getScheduleProgress(await readLedger(database, scheduleId), TODAY)).toMatchObject({ lastDueDate });
+      await overrideOccurrence(
+        database,
+        { scheduleId, occurrenceDate },
+        { amountMinor: 3000, date },
+        TODAY,
+      );
+      expect(
+        getScheduleProgress(await readLedger(database, scheduleId), TODAY),
+      ).toMatchObject({ lastDueDate });
     },
   );
 

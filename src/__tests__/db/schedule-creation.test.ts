@@ -77,8 +77,14 @@ describe('converting a saved transaction', () => {
   ])(
     'as an early payment of a bill due every %s from %s, settles %s',
     async (intervalUnit, startDate, occurrenceDate) => {
-      await addBill(database, { intervalUnit, startDate }, { convertedTransactionId });
-      expect(await readTransactions(database)).toMatchObject([{ occurrenceDate }]);
+      await addBill(
+        database,
+        { intervalUnit, startDate },
+        { convertedTransactionId },
+      );
+      expect(await readTransactions(database)).toMatchObject([
+        { occurrenceDate },
+      ]);
     },
   );
 

@@ -1,7 +1,15 @@
 import { overrideOccurrence } from '../../db/occurrences';
 import { updateSchedule } from '../../db/schedules';
 import { getDefaultEffectiveDate } from '../../lib/schedules/revision';
-import { addBill, addPlan, openTestDatabase, payOccurrence, readLedger, readUnpaid, TODAY } from '../support/test-database';
+import {
+  addBill,
+  addPlan,
+  openTestDatabase,
+  payOccurrence,
+  readLedger,
+  readUnpaid,
+  TODAY,
+} from '../support/test-database';
 
 let database;
 beforeEach(async () => {
@@ -87,13 +95,29 @@ describe('changing the amount', () => {
   it.each([
     ['an older bill is postponed', '2026-12-05', '2027-01-20', '2027-02-05'],
     ['the latest bill is postponed', '2027-01-05', '2027-01-20', '2027-01-05'],
-    ['a later bill is moved ahead of it', '2027-03-05', '2027-01-20', '2027-02-05'],
+    [
+      'a later bill is moved ahead of it',
+      '2027-03-05',
+      '2027-01-20',
+      '2027-02-05',
+    ],
   ])(
     'defaults to the next occurrence in series order when %s',
     async (_, occurrenceDate, date, expectedDate) => {
       const scheduleId = await addBill(database, { startDate: '2026-12-05' });
-      await overrideOccurrence(database, { scheduleId, occurrenceDate }, { amountMinor: 120_000, date }, TODAY);
-      expect(getDefaultEffectiveDate(await readLedger(database, scheduleId), TODAY, false)).toBe(expectedDate);
+      await overrideOccurrence(
+        database,
+        { scheduleId, occurrenceDate },
+        { amountMinor: 120_000, date },
+        TODAY,
+      );
+      expect(
+        getDefaultEffectiveDate(
+          await readLedger(database, scheduleId),
+          TODAY,
+          false,
+        ),
+      ).toBe(expectedDate);
     },
   );
 
@@ -174,4 +198,3 @@ describe('editing a plan', () => {
     },
   );
 });
-

@@ -57,9 +57,20 @@ describe('pausing', () => {
   ])(
     'keeps by default a bill that %s made overdue before its own date',
     async (_, occurrenceDate, date, today) => {
-      const scheduleId = await addBill(database, { startDate: occurrenceDate, weekendAdjustment: 'previousFriday' });
-      await overrideOccurrence(database, { scheduleId, occurrenceDate }, { amountMinor: 120_000, date }, TODAY);
-      const from = getDefaultPauseDate(await readLedger(database, scheduleId), today);
+      const scheduleId = await addBill(database, {
+        startDate: occurrenceDate,
+        weekendAdjustment: 'previousFriday',
+      });
+      await overrideOccurrence(
+        database,
+        { scheduleId, occurrenceDate },
+        { amountMinor: 120_000, date },
+        TODAY,
+      );
+      const from = getDefaultPauseDate(
+        await readLedger(database, scheduleId),
+        today,
+      );
 
       await pauseSchedule(database, scheduleId, { from, until: null });
 

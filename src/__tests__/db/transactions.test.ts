@@ -2,7 +2,13 @@ import { deleteTransaction } from '../../db/transactions';
 import { undoChanges } from '../../db/undo';
 import { derivePaymentId } from '../../lib/record-ids';
 import { buildOverrideDraft } from '../../lib/schedules/drafts';
-import { addBill, openTestDatabase, payOccurrence, readUnpaid, TODAY } from '../support/test-database';
+import {
+  addBill,
+  openTestDatabase,
+  payOccurrence,
+  readUnpaid,
+  TODAY,
+} from '../support/test-database';
 
 const DUE_DATE = '2027-01-01';
 
@@ -14,17 +20,22 @@ beforeEach(async () => {
 });
 afterEach(() => database.close());
 
-const deletePayment = () => deleteTransaction(database, derivePaymentId(scheduleId, DUE_DATE));
+const deletePayment = () =>
+  deleteTransaction(database, derivePaymentId(scheduleId, DUE_DATE));
 
 it('makes an occurrence unpaid when its deleted payment hid a skip from another device', async () => {
   await payOccurrence(database, scheduleId, DUE_DATE);
   await database.write((session) =>
-    session.saveRecords('occurrenceOverride', [buildOverrideDraft(scheduleId, DUE_DATE, 'skip')]),
+    session.saveRecords('occurrenceOverride', [
+      buildOverrideDraft(scheduleId, DUE_DATE, 'skip'),
+    ]),
   );
 
   await deletePayment();
 
-  expect(await readUnpaid(database, scheduleId, 1)).toEqual([[DUE_DATE, 120_000]]);
+  expect(await readUnpaid(database, scheduleId, 1)).toEqual([
+    [DUE_DATE, 120_000],
+  ]);
 });
 
 describe('the remainder of an underpaid bill', () => {
@@ -53,7 +64,12 @@ describe('the remainder of an underpaid bill', () => {
   it('has the same id on another device, so that sync does not double it', async () => {
     const otherDatabase = await openTestDatabase();
     await addBill(otherDatabase, { id: scheduleId });
-    const { changes } = await payOccurrence(otherDatabase, scheduleId, DUE_DATE, { amountMinor: 100_000, carriesDifference: true });
+    const { changes } = await payOccurrence(
+      otherDatabase,
+      scheduleId,
+      DUE_DATE,
+      { amountMinor: 100_000, carriesDifference: true },
+    );
     await otherDatabase.close();
     expect(changes.map(({ id }) => id)).toContain(remainderId);
   });
@@ -72,7 +88,10 @@ describe('the remainder of an underpaid bill', () => {
     await payOccurrence(database, remainderId, TODAY);
     await deletePayment();
     await underpay(scheduleId, DUE_DATE, 115_000);
-    expect(await readRemainders()).toMatchObject([{ amountMinor: 20_000 }, { amountMinor: 5000 }]);
+    expect(await readRemainders()).toMatchObject([
+      { amountMinor: 20_000 },
+      { amountMinor: 5000 },
+    ]);
   });
 
   it('does not repeat its suffix when it is underpaid too', async () => {

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { addDays } from '../../lib/local-date';
-import { buildBill, buildSnapshot, getDay, listRows, TODAY } from '../support/widget-snapshots';
+import {
+  buildBill,
+  buildSnapshot,
+  getDay,
+  listRows,
+  TODAY,
+} from '../support/widget-snapshots';
 
 describe('while the app is closed', () => {
   it('covers yesterday and the next six weeks', () => {
@@ -92,4 +98,3 @@ describe('while the app is closed', () => {
     );
   });
 });
-

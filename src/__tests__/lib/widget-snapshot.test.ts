@@ -1,4 +1,11 @@
-import { buildBill, buildSnapshot, getDay, listRows, ONE_OFF, TODAY } from '../support/widget-snapshots';
+import {
+  buildBill,
+  buildSnapshot,
+  getDay,
+  listRows,
+  ONE_OFF,
+  TODAY,
+} from '../support/widget-snapshots';
 
 describe('items', () => {
   it('are the next three, overdue first', () => {

@@ -44,4 +44,3 @@ export function listRows(ledgers, date = TODAY) {
     ({ name, dueText, amountText }) => `${name} | ${dueText} | ${amountText}`,
   );
 }
-

@@ -1,7 +1,15 @@
 import { UNCATEGORIZED_ID } from '../default-categories';
 import { getLaterDate, type LocalDate } from '../local-date';
 import { deriveOverrideId, derivePaymentId } from '../record-ids';
-import { type Draft, LIMITS, type OccurrenceOverride, type OverrideAction, type Schedule, type Transaction, type TransactionRole } from '../records';
+import {
+  type Draft,
+  LIMITS,
+  type OccurrenceOverride,
+  type OverrideAction,
+  type Schedule,
+  type Transaction,
+  type TransactionRole,
+} from '../records';
 import { splitInstallments } from './installments';
 import type { Occurrence } from './occurrences';
 

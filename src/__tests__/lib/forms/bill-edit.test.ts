@@ -5,7 +5,10 @@ import {
   isEmptyRevision,
 } from '../../../lib/forms/bill-edit';
 import { getDateInMonth, getMonthNumber } from '../../../lib/local-date';
-import { buildBillDraft, buildOverrideDraft } from '../../../lib/schedules/drafts';
+import {
+  buildBillDraft,
+  buildOverrideDraft,
+} from '../../../lib/schedules/drafts';
 import { buildDraftLedger, buildLedger } from '../../../lib/schedules/ledger';
 import { listPreviewOccurrences } from '../../../lib/schedules/previews';
 import { reviseSchedule } from '../../../lib/schedules/revision';
@@ -131,10 +134,15 @@ it.each([
 
 it('repeats a moved one-off from the date shown', () => {
   const { schedule, payments } = buildBill({ occurrenceCount: 1 });
-  const move = buildOverrideDraft('bill', '2027-01-20', 'move', { movedToDate: '2027-01-25' });
+  const move = buildOverrideDraft('bill', '2027-01-20', 'move', {
+    movedToDate: '2027-01-25',
+  });
   const ledger = buildLedger(schedule, [move], payments);
 
-  expect(listRevisedDates(ledger, { repeat: 'month' }, 2)).toEqual(['2027-01-25', '2027-02-25']);
+  expect(listRevisedDates(ledger, { repeat: 'month' }, 2)).toEqual([
+    '2027-01-25',
+    '2027-02-25',
+  ]);
 });
 
 it.each([
