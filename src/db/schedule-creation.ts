@@ -1,7 +1,9 @@
 import { getEarlierDate, type LocalDate } from '../lib/local-date';
-import { deriveScheduleId } from '../lib/record-ids';
 import type { Draft, Schedule, Transaction } from '../lib/records';
-import { linkTransaction } from '../lib/schedules/conversion';
+import {
+  getConvertedScheduleId,
+  linkTransaction,
+} from '../lib/schedules/conversion';
 import { buildPaymentDraft } from '../lib/schedules/drafts';
 import { buildDraftLedger } from '../lib/schedules/ledger';
 import { getScheduledValues } from '../lib/schedules/occurrences';
@@ -50,8 +52,11 @@ export function createSchedule(
 ): Promise<ChangeSet<string>> {
   return database.write(async (session) => {
     const { convertedTransactionId } = options;
-    const schedule = convertedTransactionId
-      ? { ...draft, id: deriveScheduleId(convertedTransactionId) }
+    const converted = convertedTransactionId
+      ? await requireTransaction(session, convertedTransactionId)
+      : null;
+    const schedule = converted
+      ? { ...draft, id: getConvertedScheduleId(converted, draft.id) }
       : draft;
 
     await session.saveRecords('schedule', [schedule]);
@@ -59,15 +64,11 @@ export function createSchedule(
       'transaction',
       buildInitialPayments(schedule, options),
     );
-    if (convertedTransactionId) {
-      const transaction = await requireTransaction(
-        session,
-        convertedTransactionId,
-      );
-      await session.deleteRecords('transaction', [transaction.id]);
+    if (converted) {
+      await session.deleteRecords('transaction', [converted.id]);
       if (schedule.type === 'recurring') {
         await session.saveRecords('transaction', [
-          linkTransaction(transaction, schedule),
+          linkTransaction(converted, schedule),
         ]);
       }
     }

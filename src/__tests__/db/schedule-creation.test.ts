@@ -1,3 +1,4 @@
+import { deleteSchedule } from '../../db/schedules';
 import { getScheduleProgress } from '../../lib/schedules/schedule-progress';
 import { deriveScheduleId } from '../../lib/record-ids';
 import {
@@ -5,6 +6,7 @@ import {
   addPlan,
   addTransaction,
   openTestDatabase,
+  payOccurrence,
   readLedger,
   readTransactions,
   readUnpaid,
@@ -56,6 +58,17 @@ describe('converting a saved transaction', () => {
   it("derives the schedule's id from it", async () => {
     const id = await addPlan(database, {}, { convertedTransactionId });
     expect(id).toBe(deriveScheduleId(convertedTransactionId));
+  });
+
+  it('does not inherit the payments of a deleted bill that it was converted to before', async () => {
+    const fields = { startDate: '2027-02-01' };
+    const billId = await addBill(database, fields, { convertedTransactionId });
+    await payOccurrence(database, billId, '2027-02-01');
+    await deleteSchedule(database, billId, { keepPayments: true });
+
+    const planId = await addPlan(database, fields, { convertedTransactionId });
+
+    expect((await readLedger(database, planId)).payments.paidMinor).toBe(0);
   });
 
   it("makes it the bill's first payment and keeps its import key", async () => {

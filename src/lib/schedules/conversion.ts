@@ -1,5 +1,5 @@
 import { countDaysBetween, type LocalDate } from '../local-date';
-import { derivePaymentId } from '../record-ids';
+import { derivePaymentId, deriveScheduleId } from '../record-ids';
 import type { Draft, Schedule, Transaction } from '../records';
 import { getIntervalStep, isMonthBased } from '../recurrence';
 import { markAsEdited } from './drafts';
@@ -7,6 +7,15 @@ import { findNearestIndex } from './ledger';
 import { buildSeries, getSeriesDate } from './series';
 
 const MAX_EARLY_DAY_COUNT = 7;
+
+/** Derived, so that two devices make one schedule. A second conversion takes `draftId`, or it would inherit the first one's payments. */
+export function getConvertedScheduleId(
+  transaction: Transaction,
+  draftId: string,
+): string {
+  const derivedId = deriveScheduleId(transaction.id);
+  return transaction.scheduleId === derivedId ? draftId : derivedId;
+}
 
 /** False for a payment so far ahead of the start that it belongs to the period before. */
 function canSettleOccurrence(
