@@ -23,6 +23,7 @@ const READ_FAULTS: Record<PreviewOptions['reads'], Partial<SqlFaults>> = {
 const WRITE_FAULTS: Record<PreviewOptions['writes'], Partial<SqlFaults>> = {
   ok: {},
   slow: { writeDelayMilliseconds: SLOW_MILLISECONDS },
+  hang: { writeDelayMilliseconds: HANG_MILLISECONDS },
   fail: { writeError: IO_ERROR },
   full: { writeError: DISK_FULL_ERROR },
 };

@@ -37,7 +37,7 @@ const optionsSchema = z.object({
   sync: z.enum(SYNC_SCENARIOS).default('online'),
   database: z.enum(['ok', 'unreadable', 'newer']).default('ok'),
   reads: z.enum(['ok', 'slow', 'hang', 'fail']).default('ok'),
-  writes: z.enum(['ok', 'slow', 'fail', 'full']).default('ok'),
+  writes: z.enum(['ok', 'slow', 'hang', 'fail', 'full']).default('ok'),
 });
 
 export type PreviewOptions = z.infer<typeof optionsSchema>;

@@ -96,14 +96,14 @@ export async function openPreview({
   }
 }
 
-/** Runs `journey` in a fresh preview, and fails when the preview reported a problem. */
+/** Runs `runSteps` in a fresh preview, and fails when the preview reported a problem. */
 export async function runInPreview(
   options: OpenPreviewOptions,
-  journey: (page: Page) => Promise<void>,
+  runSteps: (page: Page) => Promise<void>,
 ): Promise<void> {
   const { page, problems, close } = await openPreview(options);
   try {
-    await journey(page);
+    await runSteps(page);
   } finally {
     await close();
     // A problem usually explains a failed step, so it takes precedence over the step's error.

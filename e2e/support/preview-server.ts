@@ -16,7 +16,7 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Waits until `url` answers, then requests its bundle so that no page load waits for the first build. */
-export async function waitForPreview(url: string): Promise<void> {
+async function waitForPreview(url: string): Promise<void> {
   const deadline = Date.now() + START_TIMEOUT_MILLISECONDS;
   let page: Response | null;
   while (!(page = await fetch(url).catch(() => null))) {

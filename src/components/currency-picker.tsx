@@ -23,6 +23,8 @@ type CurrencyChoiceProps = {
   onChange: (currency: CurrencyCode) => void;
 };
 
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY', 'CHF'];
+
 // Plain comparison of the folded names: localeCompare is slow on Hermes.
 const CODES_BY_NAME = CURRENCY_CODES.map((code) => ({
   code,
@@ -36,12 +38,14 @@ function searchCurrencies(
   leadingCodes: readonly CurrencyCode[],
 ): CurrencyCode[] {
   const query = normalizeSearchText(searchText);
-  return [...new Set([...leadingCodes, ...CODES_BY_NAME])].filter((code) =>
+  return [
+    ...new Set([...leadingCodes, ...COMMON_CODES, ...CODES_BY_NAME]),
+  ].filter((code) =>
     normalizeSearchText(`${code} ${getCurrencyName(code)}`).includes(query),
   );
 }
 
-/** A search field over every currency, with the initial one and the region's first. */
+/** A search field over every currency, which starts with the initial one, the region's and the most used. */
 function CurrencyList({ value, onChange }: CurrencyChoiceProps): ReactElement {
   const contentInsets = useContentInsets('modal');
   const { currencyCode } = useLocale();

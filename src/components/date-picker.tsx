@@ -15,6 +15,7 @@ import { radii, sizes, spacing } from '../theme';
 import { Chip, ChipRow } from './chip';
 import { MonthGrid } from './month-grid';
 import { PeriodNavigator } from './period-navigator';
+import { ScrollIntoView } from './scroll-into-view';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { useFormatter } from './use-formatter';
@@ -122,7 +123,7 @@ export function DatePicker({
   }
 
   return (
-    <View>
+    <ScrollIntoView>
       <ChipRow layout="wrap">
         {availableQuickDates.map(({ label, date }) => (
           <Chip
@@ -161,8 +162,8 @@ export function DatePicker({
           minDate={minDate}
           maxDate={maxDate}
         />
-      )}
-    </View>
+      )}{' '}
+    </ScrollIntoView>
   );
 }
 

@@ -7,6 +7,7 @@ import {
 import { spacing } from '../theme';
 import { contentColumnStyle, useBottomPadding } from './content-insets';
 import { ScreenHeader, type ScreenHeaderProps } from './screen';
+import { ScrollerContext, useScroller } from './scroll-into-view';
 import { useTheme } from './use-theme';
 import { useToastClearance } from './use-toast-clearance';
 
@@ -47,17 +48,21 @@ export function FormScreen({
   ...headerProps
 }: FormScreenProps): ReactElement {
   const { colors } = useTheme();
+  const scroller = useScroller();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <ScreenHeader {...headerProps} />
       <KeyboardAwareScrollView
+        {...scroller.scrollProps}
         bottomOffset={footerHeight + spacing.lg}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={styles.fill}
       >
-        <View style={[contentColumnStyle, styles.content]}>{children}</View>
+        <View style={[contentColumnStyle, styles.content]}>
+          <ScrollerContext value={scroller}>{children}</ScrollerContext>
+        </View>
       </KeyboardAwareScrollView>
       <StickyFooter
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

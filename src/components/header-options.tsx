@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { fonts, radii, spacing } from '../theme';
 import { closeScreen } from './close-screen';
 import { IconButton } from './icon-button';
+import { FontScaleLimitContext, HEADER_FONT_SCALE } from './text';
 import { useTheme } from './use-theme';
 
 // iOS 26 draws a glass capsule behind `headerLeft` and `headerRight`. Only header items can hide it.
@@ -28,9 +29,14 @@ function createLeftOptions(
 export function createRightOptions(
   element: ReactElement | undefined,
 ): NativeStackNavigationOptions {
+  const item = element && (
+    <FontScaleLimitContext value={HEADER_FONT_SCALE}>
+      {element}
+    </FontScaleLimitContext>
+  );
   return {
-    headerRight: element && (() => <View style={styles.right}>{element}</View>),
-    unstable_headerRightItems: element && (() => createHeaderItems(element)),
+    headerRight: item && (() => <View style={styles.right}>{item}</View>),
+    unstable_headerRightItems: item && (() => createHeaderItems(item)),
   };
 }
 

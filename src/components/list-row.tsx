@@ -29,7 +29,7 @@ export type ListRowProps = Pick<
   isDanger?: boolean;
   isDisabled?: boolean;
   error?: string;
-  /** Defaults to the label, value and subtitle. */
+  /** Defaults to the label, subtitle and value, in the order in which they are shown. */
   accessibilityLabel?: string;
 };
 
@@ -46,7 +46,7 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !trailing && !isDanger,
   isDisabled = false,
   error,
-  accessibilityLabel = [label, value, subtitle].filter(Boolean).join(', '),
+  accessibilityLabel = [label, subtitle, value].filter(Boolean).join(', '),
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isStacked = useIsLargeText();

@@ -6,7 +6,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
 import { useContentInsets } from './content-insets';
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { ScrollerContext, useScroller } from './scroll-into-view';
+import { FontScaleLimitContext, HEADER_FONT_SCALE, Text } from './text';
 import { useTheme } from './use-theme';
 
 export type PickerModalProps = {
@@ -30,6 +31,7 @@ export function PickerModal({
 }: PickerModalProps): ReactElement {
   const { colors } = useTheme();
   const contentInsets = useContentInsets('modal');
+  const scroller = useScroller();
   const isFocused = useIsFocused();
 
   // A link that opens a modal route dismisses this sheet natively, and `Modal` does not report it.
@@ -50,26 +52,29 @@ export function PickerModal({
         edges={['top']}
         style={[styles.fill, { backgroundColor: colors.background }]}
       >
-        <View style={styles.header}>
-          <IconButton icon={X} label="Close" onPress={onClose} />
-          <Text
-            role="heading"
-            variant="rowTitle"
-            align="center"
-            numberOfLines={2}
-            style={styles.fill}
-          >
-            {title}
-          </Text>
-          <View style={styles.headerRight}>{headerRight}</View>
-        </View>
+        <FontScaleLimitContext value={HEADER_FONT_SCALE}>
+          <View style={styles.header}>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+            <Text
+              role="heading"
+              variant="rowTitle"
+              align="center"
+              numberOfLines={2}
+              style={styles.fill}
+            >
+              {title}
+            </Text>
+            <View style={styles.headerRight}>{headerRight}</View>
+          </View>
+        </FontScaleLimitContext>
         {isScrollable ? (
           <ScrollView
+            {...scroller.scrollProps}
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentInsets, styles.content]}
           >
-            {children}
+            <ScrollerContext value={scroller}>{children}</ScrollerContext>
           </ScrollView>
         ) : (
           children

@@ -22,6 +22,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         role="searchbox"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.6}
         placeholder={props.label}
         returnKeyType="search"
         style={styles.input}

@@ -39,7 +39,7 @@ export function SectionHeader({
       ) : (
         detail
       )}
-      {action && <Button variant="text" {...action} />}
+      {action && <Button variant="text" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -53,7 +53,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  section: { minHeight: sizes.touchTarget },
+  section: { minHeight: sizes.touchTarget, paddingVertical: spacing.row },
+  // The button's touch target overlaps the row's padding.
+  action: { marginVertical: -spacing.row },
   caption: {
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.sm,

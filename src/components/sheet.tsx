@@ -11,6 +11,7 @@ import { spacing } from '../theme';
 import { closeScreen } from './close-screen';
 import { contentColumnStyle } from './content-insets';
 import { IconButton } from './icon-button';
+import { ScrollerContext, useScroller } from './scroll-into-view';
 import { Text } from './text';
 import { useTheme } from './use-theme';
 import { useToastClearance } from './use-toast-clearance';
@@ -24,6 +25,7 @@ type SheetProps = {
 /** The content of a route with `sheetScreenOptions`. It scrolls once it is as high as the window. Children are 12 points apart. */
 export function Sheet({ header, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
+  const scroller = useScroller();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const handleLayout = useToastClearance(insets.bottom);
@@ -32,6 +34,7 @@ export function Sheet({ header, children }: SheetProps): ReactElement {
 
   return (
     <ScrollView
+      {...scroller.scrollProps}
       automaticallyAdjustKeyboardInsets
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
@@ -51,7 +54,7 @@ export function Sheet({ header, children }: SheetProps): ReactElement {
         </View>
         <IconButton icon={X} label="Close" onPress={closeScreen} />
       </View>
-      {children}
+      <ScrollerContext value={scroller}>{children}</ScrollerContext>
     </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 /** Spreads `Stat` columns across a card, and wraps those that do not fit. */
 export function StatRow({ children }: { children: ReactNode }): ReactElement {
@@ -26,7 +27,9 @@ export function Stat({
   align = 'left',
   onPress,
 }: StatProps): ReactElement {
-  const style = [styles.stat, align === 'right' && styles.alignRight];
+  // With large text the columns wrap, and a right-aligned one would break the left edge.
+  const isRightAligned = !useIsLargeText() && align === 'right';
+  const style = [styles.stat, isRightAligned && styles.alignRight];
   const content = (
     <>
       <Text

@@ -72,7 +72,7 @@ export function Stepper({
   const width =
     Math.max(value.length, 2) * DIGIT_WIDTH * fontScale + spacing.sm;
 
-  function stepBy(delta: number): void {
+  function changeValueBy(delta: number): void {
     const nextNumber = Number.isNaN(currentNumber)
       ? min
       : currentNumber + delta;
@@ -85,7 +85,7 @@ export function Stepper({
         icon={Minus}
         label={`Decrease ${label.toLowerCase()}`}
         isDisabled={currentNumber <= min}
-        onPress={() => stepBy(-1)}
+        onPress={() => changeValueBy(-1)}
       />
       <Input
         label={label}
@@ -101,7 +101,7 @@ export function Stepper({
         icon={Plus}
         label={`Increase ${label.toLowerCase()}`}
         isDisabled={currentNumber >= max}
-        onPress={() => stepBy(1)}
+        onPress={() => changeValueBy(1)}
       />
     </View>
   );

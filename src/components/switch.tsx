@@ -7,7 +7,7 @@ import Animated, {
 import { useServices } from '../stores/services-context';
 import { durations, radii, shadows, sizes, spacing } from '../theme';
 import { ListRow, type ListRowProps } from './list-row';
-import { Text } from './text';
+import { HEADER_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
 
@@ -73,7 +73,7 @@ export function Switch({
       style={styles.labeledSwitch}
     >
       {!isLabelHidden && (
-        <Text variant="rowTitle" maxFontSizeMultiplier={1.3}>
+        <Text variant="rowTitle" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
           {label}
         </Text>
       )}

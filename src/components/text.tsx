@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -16,10 +16,14 @@ export type TextProps = NativeTextProps & {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** A navigation bar keeps its height at every text size. */
+export const HEADER_FONT_SCALE = 1.3;
+
+/** The largest scale of any `Text` inside it. */
+export const FontScaleLimitContext = createContext(MAX_FONT_SCALE);
 
 // Text that is already large, or sits in a fixed-size control, scales less.
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
-  hero: 1.2,
   title: 1.3,
   headline: 1.5,
   control: 1.6,
@@ -34,11 +38,13 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    useContext(FontScaleLimitContext),
+    MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -1,17 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import {
   KeyboardStickyView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   type Toast,
   useDismissToast,
@@ -21,7 +17,7 @@ import {
 import { durations, radii, shadows, sizes, spacing } from '../theme';
 import { contentColumnStyle, useTabBarOffset } from './content-insets';
 import { Icon } from './icon';
-import { Text } from './text';
+import { FontScaleLimitContext, Text } from './text';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
 import { WindowOverlay } from './window-overlay';
@@ -29,7 +25,8 @@ import { WindowOverlay } from './window-overlay';
 const TIMEOUT_MILLISECONDS = 4000;
 // An action needs time to reach, and an error time to read.
 const EXTENDED_TIMEOUT_MILLISECONDS = 8000;
-const MAX_BOTTOM_RATIO = 0.75;
+// A toast cannot scroll, and at 200% a long message covers half of the screen.
+const MAX_TOAST_FONT_SCALE = 1.5;
 
 function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { colors } = useTheme();
@@ -55,9 +52,16 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
         icon={isError ? CircleAlert : CircleCheck}
         color="onInverseSurface"
       />
-      <Text variant="label" color="onInverseSurface" style={styles.message}>
-        {message}
-      </Text>
+      {/* The toast can cover a control, so a tap dismisses it. VoiceOver reads the text alone. */}
+      <Pressable
+        accessible={false}
+        onPress={() => dismissToast(id)}
+        style={styles.message}
+      >
+        <Text variant="label" color="onInverseSurface">
+          {message}
+        </Text>
+      </Pressable>
       {action && (
         <Touchable
           aria-label={action.label}
@@ -81,26 +85,29 @@ export function ToastHost(): ReactElement | null {
   const toast = useToast();
   const tabBarOffset = useTabBarOffset();
   const clearance = useToastClearanceHeight() ?? tabBarOffset + sizes.tabBar;
-  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) =>
     keyboard.isVisible ? keyboard.height : 0,
   );
   if (!toast) return null;
 
-  // Above a tall sheet, or a sheet and the keyboard, the toast would leave the window.
-  const maxBottom = height * MAX_BOTTOM_RATIO - keyboardHeight;
-  const bottom = Math.min(clearance + spacing.md, maxBottom);
+  // The keyboard moves the container up by its own height.
+  const top = insets.top + spacing.sm + keyboardHeight;
 
   // The overlay is mounted per toast, so it is added above any native modal that is already presented.
   return (
     <WindowOverlay key={toast.id}>
       <KeyboardStickyView
         offset={{ opened: tabBarOffset }}
-        style={[styles.container, { bottom }]}
+        style={[styles.container, { top }]}
       >
+        {' '}
         <View style={[contentColumnStyle, styles.column]}>
-          <ToastCard toast={toast} />
+          <FontScaleLimitContext value={MAX_TOAST_FONT_SCALE}>
+            <ToastCard toast={toast} />
+          </FontScaleLimitContext>
         </View>
+        <View style={[styles.spacer, { height: clearance + spacing.md }]} />
       </KeyboardStickyView>
     </WindowOverlay>
   );
@@ -111,8 +118,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  // It shrinks above a tall sheet, so that the toast stays in the window.
+  spacer: { flexShrink: 1, pointerEvents: 'none' },
   column: { pointerEvents: 'box-none' },
   card: {
     minHeight: sizes.listRow,

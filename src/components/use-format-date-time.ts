@@ -13,9 +13,13 @@ export function useFormatDateTime(): (instant: Date) => string {
       new Intl.DateTimeFormat(`en-${regionCode}`, {
         hour: 'numeric',
         minute: '2-digit',
+        // A formatter keeps the time zone that it was created in, so it is given the wall-clock time as UTC.
+        timeZone: 'UTC',
       }),
     [regionCode],
   );
-  return (instant) =>
-    `${formatDayLabel(toLocalDate(instant), today)}, ${timeFormat.format(instant)}`;
+  return (instant) => {
+    const time = Date.UTC(2000, 0, 1, instant.getHours(), instant.getMinutes());
+    return `${formatDayLabel(toLocalDate(instant), today)}, ${timeFormat.format(time)}`;
+  };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Button } from '../../components/button';
 import { useShowToast } from '../../stores/toast-store';
 import { advanceTimers, press } from '../support/interactions';
@@ -26,4 +26,10 @@ it('runs the action once and removes it', async () => {
   await press('Undo');
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+});
+
+it('dismisses a toast when its message is tapped', async () => {
+  await showToast({ message: 'Saved' });
+  fireEvent.press(screen.getByText('Saved'));
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import type { LocalDate } from '../../lib/local-date';
 import { useWrite } from '../../queries/use-write';
 import { useDatabase } from '../../stores/database-context';
 import { useAppStatus, useToday } from '../../stores/device-store';
+import { useSyncEngine } from '../../stores/sync-store';
 
 /** A failed read counts as nothing due: each screen reports it, and the next run tries again. */
 async function isAutopayDue(
@@ -42,17 +43,20 @@ function describePayments(names: readonly string[]): string | null {
 /** Records due autopay payments on launch, on returning to the foreground, when today changes and after a sync. */
 export function useAutopay(): void {
   const database = useDatabase();
+  const syncEngine = useSyncEngine();
   const today = useToday();
   const isActive = useAppStatus() === 'active';
   const { write } = useWrite();
 
   const runAutopay = useCallback(async () => {
     if (!(await isAutopayDue(database, today))) return;
+    // Another device may have changed or deleted a bill, so a whole pull goes first.
+    if (syncEngine.isEnabled()) await syncEngine.sync();
     await write(() => recordPayments(database, today), {
       successMessage: describePayments,
       failureSummary: 'Couldn’t record your autopay bills',
     });
-  }, [database, today, write]);
+  }, [database, syncEngine, today, write]);
 
   useEffect(() => {
     if (!isActive) return;

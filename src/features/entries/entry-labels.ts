@@ -7,6 +7,9 @@ import { isUnpaid, type Occurrence } from '../../lib/schedules/occurrences';
 /** Income is expected and received, never due or paid. */
 export const LABELS_BY_KIND = {
   expense: {
+    name: 'Expense',
+    total: 'Expenses',
+    projected: 'Planned',
     unpaid: 'Due',
     paid: 'Paid',
     markPaid: 'Mark paid',
@@ -16,6 +19,9 @@ export const LABELS_BY_KIND = {
     autopay: 'Autopay',
   },
   income: {
+    name: 'Income',
+    total: 'Income',
+    projected: 'Expected',
     unpaid: 'Expected',
     paid: 'Received',
     markPaid: 'Mark received',

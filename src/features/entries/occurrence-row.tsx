@@ -31,13 +31,13 @@ function getVariant(occurrence: Occurrence): EntryRowVariant {
 }
 
 function useRowActions(occurrence: Occurrence): RowAction[] {
-  const { markPaid, skip, unskip } = useOccurrenceActions(occurrence);
+  const { markPaid, markSkipped, undoSkip } = useOccurrenceActions(occurrence);
   if (occurrence.state === 'paid') return [];
   if (occurrence.state === 'skipped') {
-    return [{ label: 'Undo skip', icon: Undo2, onPress: unskip }];
+    return [{ label: 'Undo skip', icon: Undo2, onPress: undoSkip }];
   }
   return [
-    { label: 'Skip', icon: SkipForward, onPress: skip },
+    { label: 'Skip', icon: SkipForward, onPress: markSkipped },
     {
       label: LABELS_BY_KIND[occurrence.schedule.kind].markPaid,
       icon: Check,

@@ -32,8 +32,10 @@ function describeState(
   const date = formatDate(next.date, today);
   if (isOverdueExpense(next)) return `Overdue since ${date}`;
   if (status === 'paused') return `Paused, next ${date}`;
+  const { unpaid } = LABELS_BY_KIND[schedule.kind];
+  if (next.date === today) return `${unpaid} today`;
   return next.state === 'overdue' || isOneOff(schedule)
-    ? `${LABELS_BY_KIND[schedule.kind].unpaid} ${date}`
+    ? `${unpaid} ${date}`
     : `Next ${date}`;
 }
 

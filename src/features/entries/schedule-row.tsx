@@ -22,7 +22,7 @@ export function ScheduleRow({ ledger }: { ledger: Ledger }): ReactElement {
       {...getScheduleRowContent(summary, today, formatter)}
       category={getCategory(schedule.categoryId)}
       title={schedule.name}
-      onPress={() => router.push(getScheduleRoute(schedule.id))}
+      onPress={() => router.navigate(getScheduleRoute(schedule.id))}
     />
   );
 }

@@ -8,8 +8,8 @@ import { getOccurrenceKey } from './occurrence-keys';
 
 type OccurrenceActions = {
   markPaid(payment?: Omit<PaymentOptions, 'today'>): Promise<WriteResult<void>>;
-  skip(): Promise<WriteResult<void>>;
-  unskip(): Promise<WriteResult<void>>;
+  markSkipped(): Promise<WriteResult<void>>;
+  undoSkip(): Promise<WriteResult<void>>;
   isPending: boolean;
 };
 
@@ -28,11 +28,11 @@ export function useOccurrenceActions(
         (database) => markOccurrencePaid(database, key, { ...payment, today }),
         { successMessage: `${name} ${LABELS_BY_KIND[kind].markedPaid}` },
       ),
-    skip: () =>
+    markSkipped: () =>
       write((database) => skipOccurrence(database, key, today), {
         successMessage: `${name} skipped`,
       }),
-    unskip: () =>
+    undoSkip: () =>
       write((database) => unskipOccurrence(database, key, today), {
         successMessage: `${name} is no longer skipped`,
       }),

@@ -52,7 +52,7 @@ export function BarChart({
   );
   const controlProps = { bars, currency, touchAreas };
 
-  function scrubTo({ x }: { x: number }): void {
+  function selectBarAt({ x }: { x: number }): void {
     setHasDragged(true);
     const index = getColumnIndex(x, bars.length, columnWidth);
     if (index === selectedIndex) return;
@@ -82,7 +82,7 @@ export function BarChart({
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .runOnJS(true)
-    .onUpdate(scrubTo)
+    .onUpdate(selectBarAt)
     .withTestId('scrub');
 
   return (

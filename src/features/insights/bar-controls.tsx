@@ -5,12 +5,9 @@ import { useFormatAmount } from '../../components/use-format-amount';
 import type { CurrencyCode } from '../../lib/currencies';
 import { getFigureTotal } from '../../lib/insights/figures';
 import type { TrendBar } from '../../lib/insights/trend';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 import type { TouchArea } from './bar-geometry';
-import {
-  FIGURE_LABELS,
-  useDescribeRange,
-  useDescribeSettlement,
-} from './figure-labels';
+import { useDescribeRange, useDescribeSettlement } from './figure-labels';
 
 const SLIDER_ACTIONS = [
   { name: 'increment' },
@@ -37,7 +34,7 @@ function useDescribeBar(currency: CurrencyCode): (bar: TrendBar) => string {
       .filter((kind) => getFigureTotal(bar[kind]) > 0)
       .map((kind) => {
         const total = formatAmount(getFigureTotal(bar[kind]), currency);
-        return `${FIGURE_LABELS[kind].total} ${total}, ${describeSettlement(bar[kind], kind)}`;
+        return `${LABELS_BY_KIND[kind].total} ${total}, ${describeSettlement(bar[kind], kind)}`;
       });
     return [describeRange(bar.range), ...figures].join('. ');
   };

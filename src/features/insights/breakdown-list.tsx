@@ -16,14 +16,11 @@ import { getRangeUnit } from '../../lib/insights/intervals';
 import type { Kind } from '../../lib/records';
 import { getTransactionListRoute } from '../../lib/routes';
 import { spacing } from '../../theme';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 import { BreakdownListRow } from './breakdown-row';
 import { DonutChart } from './donut-chart';
 import { colorRows, listSlices } from './donut-slices';
-import {
-  FIGURE_LABELS,
-  useDescribePeriod,
-  useDescribeRange,
-} from './figure-labels';
+import { useDescribePeriod, useDescribeRange } from './figure-labels';
 import { getBreakdownRoute } from './routes';
 
 type Grouping = 'category' | 'interval';
@@ -45,7 +42,7 @@ function KindChips({
       {(['expense', 'income'] as const).map((kind) => (
         <Chip
           key={kind}
-          label={FIGURE_LABELS[kind].total}
+          label={LABELS_BY_KIND[kind].total}
           isSelected={kind === value}
           onPress={() => onChange(kind)}
         />
@@ -67,7 +64,7 @@ export function BreakdownList({
 
   const unit = getRangeUnit(filter);
   const isInCategory = filter.categoryId !== undefined;
-  const kindLabel = FIGURE_LABELS[filter.kind].total;
+  const kindLabel = LABELS_BY_KIND[filter.kind].total;
   const rows = colorRows(
     grouping === 'category' ? categoryRows : intervalRows,
     theme,

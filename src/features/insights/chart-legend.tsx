@@ -29,7 +29,11 @@ export function ChartLegend(): ReactElement {
               isSolid && { backgroundColor: colors[color] },
             ]}
           />
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}
+          >
             {label}
           </Text>
         </View>

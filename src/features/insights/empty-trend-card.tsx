@@ -11,7 +11,7 @@ import { isDateInRange } from '../../lib/local-date';
 import { getEntryEditorRoute } from '../../lib/routes';
 import { useToday } from '../../stores/device-store';
 import { radii, spacing } from '../../theme';
-import { describeProjectionLimit } from '../timeline/projection-limit';
+import { getProjectionLimitContent } from '../timeline/projection-limit';
 import { useDescribePeriod } from './figure-labels';
 
 const ILLUSTRATION_BAR_HEIGHTS = [36, 60, 44, 76, 52, 64];
@@ -64,11 +64,11 @@ export function EmptyTrendCard({
       };
     }
     if (projectionEndDate) {
-      return {
-        title: 'Too far ahead',
-        message: describeProjectionLimit(projectionEndDate, formatter),
-        secondaryAction: { label: 'Back to today', onPress: onShowToday },
-      };
+      return getProjectionLimitContent(
+        projectionEndDate,
+        formatter,
+        onShowToday,
+      );
     }
     return {
       title: `Nothing ${period}`,

@@ -11,11 +11,7 @@ import { type DateRange, getYear } from '../../lib/local-date';
 import type { Kind } from '../../lib/records';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useToday } from '../../stores/device-store';
-
-export const FIGURE_LABELS = {
-  expense: { total: 'Expenses', paid: 'Paid', projected: 'Planned' },
-  income: { total: 'Income', paid: 'Received', projected: 'Expected' },
-} as const satisfies Record<Kind, Record<string, string>>;
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 
 /** "2027", "January 2027", "Fri, Jan 15" or "Jan 8 to Jan 14". */
 export function useDescribeRange(): (range: DateRange) => string {
@@ -53,7 +49,7 @@ export function useDescribeFilter(): (filter: FigureFilter) => string {
     const { categoryId, categoryScope, kind } = filter;
     const subject = categoryId
       ? getCategoryPath(categoryId)
-      : FIGURE_LABELS[kind].total;
+      : LABELS_BY_KIND[kind].total;
     const scope = categoryScope === 'direct' ? ' with no subcategory' : '';
     return `${subject}${scope} ${describePeriod(filter)}`;
   };
@@ -66,8 +62,8 @@ export function useDescribeSettlement(
   const formatAmount = useFormatAmount();
   const isMasked = useIsAmountMasked();
   return ({ paidMinor, projectedMinor }, kind) => {
-    const paid = FIGURE_LABELS[kind].paid.toLowerCase();
-    const projected = FIGURE_LABELS[kind].projected.toLowerCase();
+    const paid = LABELS_BY_KIND[kind].paid.toLowerCase();
+    const projected = LABELS_BY_KIND[kind].projected.toLowerCase();
     if (paidMinor === 0) return `all ${projected}`;
     if (projectedMinor === 0) return `all ${paid}`;
     return `${isMasked ? 'partly' : formatAmount(paidMinor, currency)} ${paid}`;

@@ -8,7 +8,7 @@ import type { OccurrenceKey } from '../../db/occurrences';
 import { getScheduleRoute } from '../../lib/routes';
 import { useOccurrenceView } from '../../queries/occurrence-view';
 import { getScheduleNoun } from '../entries/entry-labels';
-import { MissingOccurrence } from './missing-occurrence';
+import { OccurrenceNotFound } from './occurrence-not-found';
 import { OccurrenceHeading } from './occurrence-heading';
 import { PaymentForm } from './payment-form';
 import { PaidSummary, SkippedSummary } from './settled-summaries';
@@ -38,7 +38,7 @@ export function OccurrenceSheet({
     >
       <QueryContent query={query} rowCount={5}>
         {(view) =>
-          view ? <OccurrenceContent view={view} /> : <MissingOccurrence />
+          view ? <OccurrenceContent view={view} /> : <OccurrenceNotFound />
         }
       </QueryContent>
       {occurrence && (

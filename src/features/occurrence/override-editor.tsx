@@ -22,7 +22,7 @@ import { useToday } from '../../stores/device-store';
 import { getOccurrenceKey } from '../entries/occurrence-keys';
 import { AmountCard } from './amount-card';
 import { describeAdjustment } from './describe-adjustment';
-import { MissingOccurrence } from './missing-occurrence';
+import { OccurrenceNotFound } from './occurrence-not-found';
 import { OccurrenceHeading } from './occurrence-heading';
 import { useOccurrenceAmount } from './use-occurrence-amount';
 
@@ -109,7 +109,7 @@ export function OverrideEditor({
   return (
     <Screen title={TITLE}>
       <QueryContent query={query} rowCount={3}>
-        {() => <MissingOccurrence />}
+        {() => <OccurrenceNotFound />}
       </QueryContent>
     </Screen>
   );

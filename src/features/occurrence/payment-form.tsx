@@ -6,7 +6,7 @@ import { Button } from '../../components/button';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { useFormatAmount } from '../../components/use-format-amount';
 import type { OccurrenceDetail } from '../../db/occurrences';
-import type { LocalDate } from '../../lib/local-date';
+import { getEarlierDate, type LocalDate } from '../../lib/local-date';
 import { getDefaultPaymentDate } from '../../lib/schedules/occurrences';
 import { useToday } from '../../stores/device-store';
 import { joinLabels, LABELS_BY_KIND } from '../entries/entry-labels';
@@ -46,7 +46,7 @@ export function PaymentForm({
   const { occurrence } = detail;
   const { type, kind } = occurrence.schedule;
   const today = useToday();
-  const { markPaid, skip, isPending } = useOccurrenceActions(occurrence);
+  const { markPaid, markSkipped, isPending } = useOccurrenceActions(occurrence);
   const amount = useOccurrenceAmount(occurrence);
   const caption = useAmountCaption(detail, amount.isChanged);
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
@@ -57,7 +57,10 @@ export function PaymentForm({
   const { leaveScreen } = useDiscardGuard(amount.isChanged);
 
   const { amountMinor } = amount;
-  const date = chosenDate ?? getDefaultPaymentDate(occurrence, today);
+  // The chosen date is in the future once the clock has been set back.
+  const date = chosenDate
+    ? getEarlierDate(chosenDate, today)
+    : getDefaultPaymentDate(occurrence, today);
   const labels = LABELS_BY_KIND[kind];
   const amountLabel = `Amount ${labels.paid.toLowerCase()}`;
 
@@ -68,7 +71,7 @@ export function PaymentForm({
   }
 
   async function submitSkip(): Promise<void> {
-    if ((await skip()).ok) leaveScreen();
+    if ((await markSkipped()).ok) leaveScreen();
   }
 
   function openOverrideEditor(): void {

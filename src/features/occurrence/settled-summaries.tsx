@@ -65,10 +65,10 @@ export function SkippedSummary({
 }: {
   occurrence: Occurrence;
 }): ReactElement {
-  const { unskip, isPending } = useOccurrenceActions(occurrence);
+  const { undoSkip, isPending } = useOccurrenceActions(occurrence);
 
-  async function undoSkip(): Promise<void> {
-    if ((await unskip()).ok) closeScreen();
+  async function submitUndo(): Promise<void> {
+    if ((await undoSkip()).ok) closeScreen();
   }
 
   return (
@@ -86,7 +86,7 @@ export function SkippedSummary({
         icon={Undo2}
         label="Undo skip"
         isBusy={isPending}
-        onPress={undoSkip}
+        onPress={submitUndo}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
-import { Text } from '../../components/text';
+import { FontScaleLimitContext, Text } from '../../components/text';
 import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import { useTheme } from '../../components/use-theme';
@@ -14,6 +14,9 @@ import {
   joinLabels,
   LABELS_BY_KIND,
 } from '../entries/entry-labels';
+
+// The offer shares a fixed height with the amount, the name and the chips.
+const MAX_OFFER_FONT_SCALE = 1.5;
 
 type DueBillOfferProps = {
   occurrence: Occurrence;
@@ -35,35 +38,37 @@ export function DueBillOffer({
   const { markPaid } = LABELS_BY_KIND[schedule.kind];
 
   return (
-    <View style={[styles.offer, { borderColor: colors.outline }]}>
-      <View accessible style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={1}>
-          {schedule.name}
-        </Text>
-        <Text
-          variant="caption"
-          color={isOverdueExpense(occurrence) ? 'danger' : 'textSecondary'}
-        >
-          {joinLabels([
-            describeOccurrence(occurrence, {
-              today,
-              formatter,
-              showsDate: true,
-            }),
-            !isMasked &&
-              formatAmount(amountMinor, schedule.currency, {
-                isEstimate: isEstimated,
+    <FontScaleLimitContext value={MAX_OFFER_FONT_SCALE}>
+      <View style={[styles.offer, { borderColor: colors.outline }]}>
+        <View accessible style={styles.texts}>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {schedule.name}
+          </Text>
+          <Text
+            variant="caption"
+            color={isOverdueExpense(occurrence) ? 'danger' : 'textSecondary'}
+          >
+            {joinLabels([
+              describeOccurrence(occurrence, {
+                today,
+                formatter,
+                showsDate: true,
               }),
-          ])}
-        </Text>
+              !isMasked &&
+                formatAmount(amountMinor, schedule.currency, {
+                  isEstimate: isEstimated,
+                }),
+            ])}
+          </Text>
+        </View>
+        <Button
+          variant="text"
+          label={markPaid}
+          accessibilityLabel={`${markPaid} instead, ${schedule.name}`}
+          onPress={onAccept}
+        />
       </View>
-      <Button
-        variant="text"
-        label={markPaid}
-        accessibilityLabel={`${markPaid} instead, ${schedule.name}`}
-        onPress={onAccept}
-      />
-    </View>
+    </FontScaleLimitContext>
   );
 }
 

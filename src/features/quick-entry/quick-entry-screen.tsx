@@ -11,6 +11,7 @@ import { StickyFooter } from '../../components/form-screen';
 import { ListGroup } from '../../components/list-group';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
+import { useIsLargeText } from '../../components/use-is-large-text';
 import { UNCATEGORIZED_ID } from '../../lib/default-categories';
 import { findOccurrenceByName, rankCategories } from '../../lib/quick-entry';
 import { LIMITS } from '../../lib/records';
@@ -39,6 +40,8 @@ export function QuickEntryScreen({
   const { data: choices, isError } = useQuickEntryChoices();
   const categoryIndex = useCategoryIndex();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isTallWindow = useIsTallWindow();
+  const isLargeText = useIsLargeText();
   const [pickedCategoryId, setPickedCategoryId] = useState<string>();
 
   // The history only orders the chips, so an entry can be saved without it.
@@ -54,8 +57,8 @@ export function QuickEntryScreen({
     form.amountOptions.currency,
   );
   const isMasked = isPrivate && !isRevealed;
-  // In a short window the offer takes the height of the caption and the gaps, so that the chips stay visible.
-  const isCompact = !useIsTallWindow() && Boolean(dueOccurrence);
+  // In a short window or with large text, the offer takes the height of the caption and the gaps, so that the chips stay visible.
+  const isCompact = (!isTallWindow || isLargeText) && Boolean(dueOccurrence);
 
   function getCaption(): string {
     if (!isMasked)

@@ -32,8 +32,6 @@ type QuickEntryForm = {
   payOccurrence(occurrence: Occurrence): void;
 };
 
-const KIND_NAMES = { expense: 'Expense', income: 'Income' };
-
 export function useQuickEntryForm(isPrivate: boolean): QuickEntryForm {
   const { createId, haptics } = useServices();
   const today = useToday();
@@ -91,7 +89,7 @@ export function useQuickEntryForm(isPrivate: boolean): QuickEntryForm {
     void writeAndClose(
       (database) => createTransaction(database, draft),
       isToastPrivate
-        ? `${KIND_NAMES[category.kind]} saved`
+        ? `${LABELS_BY_KIND[category.kind].name} saved`
         : joinLabels([
             `${draft.name} saved`,
             formatMoney(amountMinor, currency),
@@ -113,7 +111,7 @@ export function useQuickEntryForm(isPrivate: boolean): QuickEntryForm {
           date: today,
         }),
       isToastPrivate
-        ? `${KIND_NAMES[kind]} ${markedPaid}`
+        ? `${LABELS_BY_KIND[kind].name} ${markedPaid}`
         : joinLabels([
             `${scheduleName} ${markedPaid}`,
             formatMoney(amountMinor, currency),

@@ -9,7 +9,7 @@ import {
   type DateFilter,
   type DatePreset,
 } from '../../lib/date-filter';
-import { getMonthRange } from '../../lib/local-date';
+import { type DateRange, getMonthRange } from '../../lib/local-date';
 import { useToday } from '../../stores/device-store';
 
 const PRESET_OPTIONS = [
@@ -35,10 +35,9 @@ export function DateFilterPicker({
   onChange,
 }: DateFilterPickerProps): ReactElement {
   const today = useToday();
-  const [range, setRange] = useState({
-    from: getMonthRange(today).from,
-    to: today,
-  });
+  const [chosenDates, setChosenDates] = useState<Partial<DateRange>>({});
+  // A date that was not chosen follows today.
+  const range = { from: getMonthRange(today).from, to: today, ...chosenDates };
   const isRangeReversed = range.to < range.from;
 
   function selectFilter(filter: DateFilter | null): void {
@@ -57,12 +56,12 @@ export function DateFilterPicker({
         <DateField
           label="From"
           value={range.from}
-          onChange={(from) => setRange({ ...range, from })}
+          onChange={(from) => setChosenDates({ ...chosenDates, from })}
         />
         <DateField
           label="To"
           value={range.to}
-          onChange={(to) => setRange({ ...range, to })}
+          onChange={(to) => setChosenDates({ ...chosenDates, to })}
           error={
             isRangeReversed ? 'The end can’t be before the start' : undefined
           }

@@ -10,8 +10,8 @@ import { useCategoryIndex } from '../../queries/category-index';
 import { useToday } from '../../stores/device-store';
 import { useServices } from '../../stores/services-context';
 import { CategoryPicker } from '../categories/category-picker';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 import { DateFilterPicker } from './date-filter-picker';
-import { KIND_LABELS } from './search-labels';
 
 export type SearchFilters = {
   kind: Kind | null;
@@ -26,8 +26,8 @@ export const NO_FILTERS: SearchFilters = {
 };
 
 const KIND_OPTIONS = [
-  { value: 'expense', label: KIND_LABELS.expense },
-  { value: 'income', label: KIND_LABELS.income },
+  { value: 'expense', label: LABELS_BY_KIND.expense.total },
+  { value: 'income', label: LABELS_BY_KIND.income.total },
 ] as const;
 
 type FilterChipProps = {
@@ -104,7 +104,7 @@ export function FilterChips({
       <ChipRow>
         <FilterChip
           name="Kind"
-          valueLabel={kind && KIND_LABELS[kind]}
+          valueLabel={kind && LABELS_BY_KIND[kind].total}
           onOpen={chooseKind}
           onClear={() => onChange({ ...filters, kind: null })}
         />

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
 import { useContentInsets } from '../../components/content-insets';
 import {
   getGroupPosition,
@@ -16,7 +17,6 @@ import {
 
 /** More would push the transactions off the screen. */
 const COLLAPSED_SCHEDULE_COUNT = 3;
-const NO_POSITION_MAINTENANCE = { disabled: true };
 
 type ResultItem = { key: string } & (
   | { type: 'schedulesHeader' | 'transactionsHeader' }
@@ -59,6 +59,8 @@ export function ResultList({
   onEndReached,
 }: ResultListProps): ReactElement {
   const contentInsets = useContentInsets('tab');
+  const listRef = useRef<FlashListRef<ResultItem>>(null);
+  useScrollToTop(listRef);
   const [isExpanded, setIsExpanded] = useState(false);
   const { query, schedules, transactions, transactionCount, totals } = results;
 
@@ -108,12 +110,13 @@ export function ResultList({
 
   return (
     <FlashList
+      ref={listRef}
       data={buildItems(visibleSchedules, transactions)}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       contentContainerStyle={contentInsets}
-      maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

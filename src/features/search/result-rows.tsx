@@ -14,10 +14,9 @@ import { sumByCurrency } from '../../lib/totals';
 import { useToday } from '../../stores/device-store';
 import { useSettings } from '../../stores/settings-store';
 import { spacing } from '../../theme';
-import { joinLabels } from '../entries/entry-labels';
+import { joinLabels, LABELS_BY_KIND } from '../entries/entry-labels';
 import { getScheduleRowContent } from '../entries/schedule-row-content';
 import { MatchRow } from './match-row';
-import { KIND_LABELS } from './search-labels';
 
 type ScheduleResultRowProps = { match: ScheduleMatch; terms: SearchTerms };
 
@@ -34,7 +33,7 @@ export function ScheduleResultRow({
         {...getScheduleRowContent(match, today, formatter)}
         record={schedule}
         terms={terms}
-        onPress={() => router.push(getScheduleRoute(schedule.id))}
+        onPress={() => router.navigate(getScheduleRoute(schedule.id))}
       />
     </View>
   );
@@ -63,7 +62,7 @@ export function TransactionResultRow({
         subtitle={formatDate(date, today)}
         showsCategory
         amount={{ amountMinor, currency, kind }}
-        onPress={() => router.push(getTransactionRoute(id))}
+        onPress={() => router.navigate(getTransactionRoute(id))}
       />
     </GroupedItem>
   );
@@ -110,7 +109,7 @@ export function TransactionsHeader({
       {lines.map(({ kind, text }) => (
         <View key={kind} accessible style={styles.totalLine}>
           <Text variant="caption" color="textSecondary">
-            {KIND_LABELS[kind]}
+            {LABELS_BY_KIND[kind].total}
           </Text>
           <Text
             variant="control"

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/empty-state';
 import { useFormatter } from '../../components/use-formatter';
 import type { LocalDate } from '../../lib/local-date';
 import { getEntryEditorRoute } from '../../lib/routes';
-import { describeProjectionLimit } from './projection-limit';
+import { getProjectionLimitContent } from './projection-limit';
 
 type TimelineEmptyStateProps = {
   periodName: string;
@@ -14,6 +14,7 @@ type TimelineEmptyStateProps = {
   date: LocalDate;
   /** False under the calendar, which leaves no room for it. */
   hasIcon: boolean;
+  onShowToday: () => void;
 };
 
 export function TimelineEmptyState({
@@ -21,17 +22,27 @@ export function TimelineEmptyState({
   projectionEndDate,
   date,
   hasIcon,
+  onShowToday,
 }: TimelineEmptyStateProps): ReactElement {
   const formatter = useFormatter();
+  const icon = hasIcon ? CalendarDays : undefined;
+  if (projectionEndDate) {
+    return (
+      <EmptyState
+        icon={icon}
+        {...getProjectionLimitContent(
+          projectionEndDate,
+          formatter,
+          onShowToday,
+        )}
+      />
+    );
+  }
   return (
     <EmptyState
-      icon={hasIcon ? CalendarDays : undefined}
-      title={projectionEndDate ? 'Too far ahead' : `Nothing in ${periodName}`}
-      message={
-        projectionEndDate
-          ? describeProjectionLimit(projectionEndDate, formatter)
-          : 'Bills, payments and income appear here, day by day.'
-      }
+      icon={icon}
+      title={`Nothing in ${periodName}`}
+      message="Bills, payments and income appear here, day by day."
       secondaryAction={{
         label: 'Add entry',
         onPress: () => router.push(getEntryEditorRoute({ date })),

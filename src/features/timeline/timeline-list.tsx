@@ -15,8 +15,9 @@ import { useToday } from '../../stores/device-store';
 import { sizes, spacing } from '../../theme';
 import { OccurrenceRow } from '../entries/occurrence-row';
 import { TransactionRow } from '../entries/transaction-row';
+import { DayHeader, EmptyDayHeader } from './day-headers';
 import { describeProjectionLimit } from './projection-limit';
-import { DayHeader, EmptyDayHeader, TotalsPanel } from './timeline-headers';
+import { TotalsPanel } from './totals-panel';
 import {
   findDateIndex,
   getTimelineItemKey,

@@ -73,6 +73,7 @@ export function TimelineScreen(): ReactElement {
             projectionEndDate={query.data?.projectionEndDate ?? null}
             date={anchorDate}
             hasIcon={!hasCalendar}
+            onShowToday={period.showToday}
           />
         }
       >

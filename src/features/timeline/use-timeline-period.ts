@@ -5,7 +5,11 @@ import { isDateInRange, type LocalDate } from '../../lib/local-date';
 import { useToday } from '../../stores/device-store';
 
 /** A new object for each tap on the calendar, so a second tap on one day scrolls again. */
-export type DaySelection = { date: LocalDate };
+export type DaySelection = {
+  date: LocalDate;
+  /** The selection expires when today is another date. */
+  selectedOn: LocalDate;
+};
 
 type TimelinePeriod = Period & {
   selection: DaySelection | null;
@@ -18,15 +22,20 @@ export function useTimelinePeriod(): TimelinePeriod {
   const [lastSelection, setLastSelection] = useState<DaySelection | null>(null);
   const period = usePeriod('month', () => setLastSelection(null));
   const selection =
-    lastSelection && isDateInRange(lastSelection.date, period.range)
+    lastSelection?.selectedOn === today &&
+    isDateInRange(lastSelection.date, period.range)
       ? lastSelection
       : null;
+
+  function selectDate(date: LocalDate): void {
+    setLastSelection({ date, selectedOn: today });
+  }
 
   const tabPressRef = useRef<{ scrollToTop(): void }>(null);
   useImperativeHandle(tabPressRef, () => ({
     scrollToTop() {
       period.showToday();
-      setLastSelection({ date: today });
+      selectDate(today);
     },
   }));
   useScrollToTop(tabPressRef);
@@ -35,6 +44,6 @@ export function useTimelinePeriod(): TimelinePeriod {
     ...period,
     anchorDate: selection?.date ?? period.anchorDate,
     selection,
-    selectDate: (date) => setLastSelection({ date }),
+    selectDate,
   };
 }

@@ -6,7 +6,8 @@ import { Text } from '../../components/text';
 import { useFormatAmount } from '../../components/use-format-amount';
 import { type Figure, getFigureTotal } from '../../lib/insights/figures';
 import type { FigureFilter } from '../../lib/insights/filter';
-import { FIGURE_LABELS, useDescribeFilter } from '../insights/figure-labels';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
+import { useDescribeFilter } from '../insights/figure-labels';
 
 type FigureCardProps = { filter: FigureFilter; figure: Figure };
 
@@ -15,7 +16,7 @@ export function FigureCard({ filter, figure }: FigureCardProps): ReactElement {
   const formatAmount = useFormatAmount();
   const describeFilter = useDescribeFilter();
   const { currency, kind } = filter;
-  const labels = FIGURE_LABELS[kind];
+  const labels = LABELS_BY_KIND[kind];
   const totalMinor = getFigureTotal(figure);
   const paid = `${formatAmount(figure.paidMinor, currency)} ${labels.paid.toLowerCase()}`;
   const projected = `${formatAmount(figure.projectedMinor, currency)} ${labels.projected.toLowerCase()}`;

@@ -12,10 +12,10 @@ import type { FigureFilter } from '../../lib/insights/filter';
 import type { Occurrence } from '../../lib/schedules/occurrences';
 import type { TransactionSummary } from '../../lib/transaction-summary';
 import { spacing } from '../../theme';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 import { getOccurrenceItemKey } from '../entries/occurrence-keys';
 import { OccurrenceRow } from '../entries/occurrence-row';
 import { TransactionRow } from '../entries/transaction-row';
-import { FIGURE_LABELS } from '../insights/figure-labels';
 import { FigureCard } from './figure-card';
 
 const SEGMENTS = ['paid', 'projected'] as const;
@@ -60,7 +60,7 @@ export function FigureRowList({
     initialSegment ?? (isOnlyProjected ? 'projected' : 'paid'),
   );
 
-  const labels = FIGURE_LABELS[filter.kind];
+  const labels = LABELS_BY_KIND[filter.kind];
   const isPaid = segment === 'paid';
   const rowCount = isPaid ? transactionCount : occurrences.length;
   const subtotalMinor = isPaid ? figure.paidMinor : figure.projectedMinor;

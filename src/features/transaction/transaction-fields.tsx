@@ -112,7 +112,7 @@ export function TransactionFields({
         <ListRow
           icon={ArrowDownUp}
           label="Kind"
-          value={kind === 'income' ? 'Income' : 'Expense'}
+          value={LABELS_BY_KIND[kind].name}
         />
         <ListRow
           icon={Coins}

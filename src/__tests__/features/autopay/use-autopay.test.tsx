@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { IO_ERROR } from '../../../../dev/sql-faults';
+import { createFakeCloud } from '../../../../dev/syncstore.fake';
+import { deleteSchedule } from '../../../db/schedules';
 import { buildBillDraft } from '../../../lib/schedules/drafts';
 import { advanceTimers, press, runAndFlush } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
+import { openSyncDevice, syncDevices } from '../../support/sync-device';
 import { addBill, readTransactions } from '../../support/test-database';
 
 const GYM = {
@@ -97,4 +100,53 @@ it('does not record a payment again after Undo', async () => {
   await app.restart();
 
   expect(await readPaymentDates(app)).toEqual([]);
+});
+
+describe('with sync on', () => {
+  /** Syncs a bill from another device, then launches again three of its due dates later. */
+  async function relaunchAfter(whileClosed) {
+    const cloud = createFakeCloud();
+    const otherDevice = await openSyncDevice(cloud);
+    await addBill(otherDevice.database, {
+      ...GYM,
+      id: 'gym',
+      startDate: '2027-01-20',
+    });
+    await syncDevices(otherDevice);
+    const syncStore = cloud.connectDevice();
+    const app = await renderApp({
+      url: '/settings/sync',
+      services: { syncStore },
+    });
+    await press('iCloud sync', 'switch');
+    await app.restart({
+      async whileClosed() {
+        await whileClosed({ otherDevice, syncStore });
+        app.services.clock.setNow('2027-04-01T08:00');
+      },
+    });
+    await advanceTimers(5000);
+    return app;
+  }
+
+  it('records nothing for a bill that another device has deleted', async () => {
+    const app = await relaunchAfter(async ({ otherDevice }) => {
+      await deleteSchedule(otherDevice.database, 'gym', { keepPayments: true });
+      await syncDevices(otherDevice);
+    });
+
+    expect(await readPaymentDates(app)).toEqual([]);
+  });
+
+  it('records what is due while offline', async () => {
+    const app = await relaunchAfter(({ syncStore }) => {
+      syncStore.condition = 'offline';
+    });
+
+    expect(await readPaymentDates(app)).toEqual([
+      '2027-01-20',
+      '2027-02-20',
+      '2027-03-20',
+    ]);
+  });
 });

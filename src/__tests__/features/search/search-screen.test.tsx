@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import { IO_ERROR } from '../../../../dev/sql-faults';
 import { SEARCH_PAGE_SIZE } from '../../../db/search';
 import {
@@ -67,6 +68,18 @@ it('appends the next page at the end of the list', async () => {
   expect(
     getList().props.data.filter(({ type }) => type === 'transaction'),
   ).toHaveLength(SEARCH_PAGE_SIZE + 1);
+});
+
+it('scrolls the results to the top when the selected tab is tapped', async () => {
+  await renderSearch();
+  await searchFor('gym');
+  const { scrollTo } = screen.UNSAFE_getAllByType(ScrollView).at(-1).instance;
+  scrollTo.mockClear();
+
+  await press('Search', 'tab');
+  await advanceTimers(100);
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
 
 it('updates the count and total after a write', async () => {

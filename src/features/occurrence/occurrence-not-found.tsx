@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { closeScreen } from '../../components/close-screen';
 import { EmptyState } from '../../components/empty-state';
 
-export function MissingOccurrence(): ReactElement {
+export function OccurrenceNotFound(): ReactElement {
   return (
     <EmptyState
       icon={CalendarX}
