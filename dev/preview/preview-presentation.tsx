@@ -27,7 +27,12 @@ const TEXT_INPUT_CSS = `
 
 // As on iOS, the navigation bar truncates its title between the buttons, and does not scale it.
 const HEADER_TITLE_CSS = `
-  h1[aria-level="1"] { max-width: calc(100vw - 144px); ${SCALE_VARIABLE}: 1; }
+  h1[aria-level="1"] { max-width: calc(100vw - 132px); ${SCALE_VARIABLE}: 1; }
+`;
+
+// As on iOS, a covered screen keeps its layout. Without one, its list would measure rows as 0 high and lose its position.
+const COVERED_SCREEN_CSS = `
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
 `;
 
 const overlayContainer = { Container: PreviewOverlay };
@@ -57,7 +62,7 @@ export function createPreviewPresentation({
         <OverlayContainerContext value={overlayContainer}>
           {children}
         </OverlayContainerContext>
-        <style>{TEXT_INPUT_CSS + HEADER_TITLE_CSS}</style>
+        <style>{TEXT_INPUT_CSS + HEADER_TITLE_CSS + COVERED_SCREEN_CSS}</style>
         <NotificationBanner notifications={notifications} />
         <DialogHost queue={dialogQueue} />
       </SafeAreaInsetsContext>

@@ -1,5 +1,12 @@
+import { swipeLeft } from '../support/swipe-left';
 import { OCCURRENCE_SCENES } from './occurrence-scenes';
 import type { Scene } from './scene';
+
+// The preview takes a hidden page as the app leaving the foreground.
+const HIDE_PAGE = `
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+  document.dispatchEvent(new Event('visibilitychange'));
+`;
 
 const OVERVIEW_SCENES: Scene[] = [
   {
@@ -41,10 +48,10 @@ const TIMELINE_SCENES: Scene[] = [
     async run({ capture, tap, scrollBy, waitForText }) {
       await waitForText('Gym');
       await capture('month');
-      await tap('January 2027');
-      await capture('calendar-toggled');
       await scrollBy(3000);
       await capture('month-totals');
+      await tap('January 2027');
+      await capture('calendar-toggled');
       await tap('Year');
       await tap('Next year');
       await capture('year');
@@ -56,9 +63,11 @@ const TIMELINE_SCENES: Scene[] = [
   {
     name: 'home-timeline-stress',
     options: { data: 'stress', url: '/timeline' },
-    async run({ capture, tap, scrollBy, waitForText }) {
+    async run({ page, capture, tap, scrollBy, waitForText }) {
       await waitForText('Cleaner');
       await capture('month');
+      await swipeLeft(page.getByRole('button', { name: /^Homeowners.*, Due/ }));
+      await capture('swipe-actions');
       await tap('Year');
       await scrollBy(-9000);
       await capture('year');
@@ -85,6 +94,34 @@ const STATE_SCENES: Scene[] = [
       await tap('Timeline');
       await waitForText('Try again');
       await capture('timeline-error');
+    },
+  },
+  {
+    name: 'home-first-payment',
+    options: { url: '/quick-entry' },
+    async run({ page, capture, tap, enterText, waitForText }) {
+      await enterText('Amount', '45');
+      await enterText('Name', 'Phone');
+      await tap('Save');
+      await page.getByText(/^Phone saved/).click();
+      await waitForText('Nothing coming up');
+      await capture('overview');
+      await tap(/^Paid/);
+      await tap('Phone');
+      await waitForText('Paid on');
+      await capture('payment');
+      await tap('Make it recurring');
+      await waitForText('Repeat');
+      await capture('make-it-recurring');
+    },
+  },
+  {
+    name: 'home-app-switcher',
+    options: { settings: 'private' },
+    async run({ page, capture }) {
+      await page.evaluate(HIDE_PAGE);
+      await page.getByTestId('privacy-overlay').waitFor();
+      await capture('cover');
     },
   },
   {

@@ -12,7 +12,7 @@ export const OCCURRENCE_SCENES: Scene[] = [
       await capture('overdue');
       await enterText('Amount paid', '50');
       await capture('paying-less');
-      await tap(/^Other/);
+      await tap('Other day');
       await capture('date-picker');
       await tap('Change this one');
       await waitForText('Reset to scheduled');

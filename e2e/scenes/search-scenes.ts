@@ -12,8 +12,13 @@ export const SEARCH_SCENES: Scene[] = [
       await tap('Kind');
       await capture('kind-options');
       await tap('Expenses');
+      await tap('Category');
+      await capture('category-picker');
+      await tap('Close');
       await tap('Date range');
       await capture('date-picker');
+      await tap('To');
+      await capture('custom-date');
       await tap('Use these dates');
       await enterText('Search', 'zzz');
       await waitForText('No matches');

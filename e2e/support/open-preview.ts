@@ -107,6 +107,6 @@ export async function runInPreview(
   } finally {
     await close();
     // A problem usually explains a failed step, so it takes precedence over the step's error.
-    assert.deepEqual(problems, []);
+    assert.deepEqual([...new Set(problems)], []);
   }
 }

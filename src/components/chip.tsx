@@ -4,6 +4,7 @@ import { radii, sizes, spacing } from '../theme';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 import { useTheme } from './use-theme';
 
 type ChipProps = {
@@ -28,6 +29,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const color = isSelected ? 'onPrimary' : 'text';
   const backgroundColor = isSelected ? colors.primary : colors.surfaceMuted;
   return (
@@ -38,7 +40,13 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, { backgroundColor }]}>
+      <View
+        style={[
+          styles.chip,
+          isNarrow && styles.narrowChip,
+          { backgroundColor },
+        ]}
+      >
         {icon && <Icon icon={icon} color={color} size={16} />}
         <Text
           variant="control"
@@ -94,6 +102,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     borderRadius: radii.full,
   },
+  // Yesterday, Today and Tomorrow fit one line of a card at 320 points.
+  narrowChip: { paddingHorizontal: 9 },
   label: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },

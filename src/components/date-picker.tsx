@@ -162,7 +162,7 @@ export function DatePicker({
           minDate={minDate}
           maxDate={maxDate}
         />
-      )}{' '}
+      )}
     </ScrollIntoView>
   );
 }

@@ -115,11 +115,61 @@ export function EntryRow({
     ? labelParts.join(', ')
     : undefined;
 
-  const caption = amountCaption ? (
+  const maxLineCount = isStacked ? 3 : 2;
+  const titleText = (
+    <Text
+      variant="rowTitle"
+      color={isSkipped ? 'textSecondary' : 'text'}
+      numberOfLines={maxLineCount}
+    >
+      {title}
+    </Text>
+  );
+  const subtitleText = subtitle ? (
+    <Text
+      variant="caption"
+      color={variant === 'overdue' ? 'danger' : 'textSecondary'}
+      numberOfLines={maxLineCount}
+    >
+      {subtitle}
+    </Text>
+  ) : null;
+  const captionText = amountCaption ? (
     <Text variant="caption" color="textSecondary">
       {amountCaption}
     </Text>
   ) : null;
+  const amountText = amount && (
+    <Amount
+      {...amount}
+      renderText={renderAmountText}
+      color={isSkipped ? 'textSecondary' : undefined}
+      style={[styles.amount, isSkipped && styles.struckThrough]}
+    />
+  );
+
+  // Beside the amount, a narrow window would wrap most subtitles, so there they take the full width.
+  const body =
+    isNarrow && !isStacked ? (
+      <View style={styles.body}>
+        <View style={[styles.inlineBody, styles.alignTop]}>
+          <View style={styles.inlineTexts}>{titleText}</View>
+          {amountText}
+        </View>
+        {subtitleText}
+        {captionText}
+      </View>
+    ) : (
+      <View style={[styles.body, !isStacked && styles.inlineBody]}>
+        <View style={!isStacked && styles.inlineTexts}>
+          {titleText}
+          {subtitleText}
+        </View>
+        {captionText}
+        {amountText}
+      </View>
+    );
+
   const content = (
     <>
       {(leading || category) && (
@@ -127,36 +177,7 @@ export function EntryRow({
           {leading ?? (category && <CategoryBadge category={category} />)}
         </View>
       )}
-      <View style={[styles.body, !isStacked && styles.inlineBody]}>
-        <View style={!isStacked && styles.inlineTexts}>
-          <Text
-            variant="rowTitle"
-            color={isSkipped ? 'textSecondary' : 'text'}
-            numberOfLines={isStacked ? 3 : 2}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text
-              variant="caption"
-              color={variant === 'overdue' ? 'danger' : 'textSecondary'}
-              numberOfLines={isStacked ? 3 : 2}
-            >
-              {subtitle}
-            </Text>
-          ) : null}
-          {isNarrow && caption}
-        </View>
-        {!isNarrow && caption}
-        {amount && (
-          <Amount
-            {...amount}
-            renderText={renderAmountText}
-            color={isSkipped ? 'textSecondary' : undefined}
-            style={[styles.amount, isSkipped && styles.struckThrough]}
-          />
-        )}
-      </View>
+      {body}
       {trailing}
       {hasChevron && (
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
@@ -217,6 +238,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 10,
   },
+  alignTop: { alignItems: 'flex-start' },
   inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
   amount: { maxWidth: '100%' },
   dimmed: { opacity: 0.45 },

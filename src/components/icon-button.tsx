@@ -5,7 +5,7 @@ import { Icon, type IconComponent } from './icon';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
 
-type IconButtonVariant = 'muted' | 'primary' | 'plain';
+type IconButtonVariant = 'muted' | 'primary' | 'plain' | 'subtle';
 
 type IconButtonProps = Omit<
   PressableProps,
@@ -26,6 +26,7 @@ const COLORS_BY_VARIANT: Record<
   muted: { background: 'surfaceMuted', foreground: 'text' },
   primary: { background: 'primary', foreground: 'onPrimary' },
   plain: { foreground: 'text' },
+  subtle: { foreground: 'textSecondary' },
 };
 
 export function IconButton({

@@ -32,7 +32,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         <IconButton
           icon={CircleX}
           label="Clear text"
-          variant="plain"
+          variant="subtle"
           onPress={() => props.onChangeText('')}
         />
       )}

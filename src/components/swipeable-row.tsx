@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -15,6 +21,8 @@ export type RowAction = {
   tone?: 'primary' | 'neutral' | 'danger';
   onPress: () => void;
 };
+
+const ACTION_WIDTH = 80;
 
 const COLORS_BY_TONE = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -57,32 +65,43 @@ export function SwipeableRow({
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
+  // The buttons would more than double the cost of every row, so they mount at the first drag.
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
+
   useEffect(() => {
     swipeableRef.current?.reset();
   }, [itemKey]);
 
+  function handleDragStart(): void {
+    setHasBeenDragged(true);
+    replaceOpenRow(swipeableRef.current);
+  }
+
   function renderActions(): ReactElement {
+    // The width is measured when a drag starts, which is before the buttons mount.
+    const width = actions.length * (ACTION_WIDTH + spacing.row);
     return (
-      <View aria-hidden style={styles.actions}>
-        {actions.map(({ label, icon, tone = 'neutral', onPress }) => {
-          const { background, foreground } = COLORS_BY_TONE[tone];
-          return (
-            <Touchable
-              key={label}
-              tabIndex={-1}
-              onPress={() => {
-                swipeableRef.current?.close();
-                onPress();
-              }}
-              style={[styles.action, { backgroundColor: colors[background] }]}
-            >
-              <Icon icon={icon} color={foreground} />
-              <Text variant="micro" color={foreground} numberOfLines={1}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+      <View aria-hidden style={[styles.actions, { width }]}>
+        {hasBeenDragged &&
+          actions.map(({ label, icon, tone = 'neutral', onPress }) => {
+            const { background, foreground } = COLORS_BY_TONE[tone];
+            return (
+              <Touchable
+                key={label}
+                tabIndex={-1}
+                onPress={() => {
+                  swipeableRef.current?.close();
+                  onPress();
+                }}
+                style={[styles.action, { backgroundColor: colors[background] }]}
+              >
+                <Icon icon={icon} color={foreground} />
+                <Text variant="micro" color={foreground} align="center">
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
       </View>
     );
   }
@@ -92,7 +111,7 @@ export function SwipeableRow({
       ref={swipeableRef}
       enabled={actions.length > 0}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => replaceOpenRow(swipeableRef.current)}
+      onSwipeableOpenStartDrag={handleDragStart}
       renderRightActions={renderActions}
       containerStyle={styles.container}
     >
@@ -105,11 +124,11 @@ const styles = StyleSheet.create({
   container: { borderRadius: radii.row },
   actions: { flexDirection: 'row', gap: spacing.row, paddingLeft: spacing.row },
   action: {
-    minWidth: 72,
+    width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.row,
   },
 });

@@ -101,7 +101,6 @@ export function ToastHost(): ReactElement | null {
         offset={{ opened: tabBarOffset }}
         style={[styles.container, { top }]}
       >
-        {' '}
         <View style={[contentColumnStyle, styles.column]}>
           <FontScaleLimitContext value={MAX_TOAST_FONT_SCALE}>
             <ToastCard toast={toast} />

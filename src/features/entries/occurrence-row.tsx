@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { EntryRow, type EntryRowVariant } from '../../components/entry-row';
 import type { RowAction } from '../../components/swipeable-row';
 import { useFormatter } from '../../components/use-formatter';
@@ -48,7 +48,7 @@ function useRowActions(occurrence: Occurrence): RowAction[] {
 }
 
 /** A planned, overdue or skipped occurrence. It opens the occurrence sheet. */
-export function OccurrenceRow({
+export const OccurrenceRow = memo(function OccurrenceRow({
   occurrence,
   showsDate = true,
 }: OccurrenceRowProps): ReactElement {
@@ -77,4 +77,4 @@ export function OccurrenceRow({
       }
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { EntryRow } from '../../components/entry-row';
 import { useFormatter } from '../../components/use-formatter';
 import { getTransactionRoute } from '../../lib/routes';
@@ -18,7 +18,7 @@ type TransactionRowProps = {
 };
 
 /** A recorded payment. It opens Transaction Detail. */
-export function TransactionRow({
+export const TransactionRow = memo(function TransactionRow({
   transaction,
   variant = 'paid',
   showsDate = true,
@@ -48,4 +48,4 @@ export function TransactionRow({
       />
     </SettleTransition>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/badge';
 import { EntryRow } from '../../components/entry-row';
@@ -89,7 +89,7 @@ type HighlightRowProps = {
   currency: CurrencyCode;
 };
 
-function HighlightRow({
+const HighlightRow = memo(function HighlightRow({
   highlight,
   currency,
 }: HighlightRowProps): ReactElement {
@@ -115,7 +115,7 @@ function HighlightRow({
       onPress={() => router.push(route)}
     />
   );
-}
+});
 
 /** "Looking ahead". Renders nothing when there is nothing to say. */
 export function ForecastSection({

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupedItem } from '../../components/list-group';
 import { ListRow } from '../../components/list-row';
@@ -28,7 +28,7 @@ type TrendCardProps = {
   currency: CurrencyCode;
 };
 
-export function TrendCard({
+export const TrendCard = memo(function TrendCard({
   range,
   bars,
   currency,
@@ -78,7 +78,7 @@ export function TrendCard({
       />
     </GroupedItem>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.card },

@@ -31,11 +31,9 @@ export function PaymentDateChips({
 }: PaymentDateChipsProps): ReactElement {
   const today = useToday();
   const { formatDate } = useFormatter();
-
+  const isNarrow = useIsNarrowWindow();
   const [isPickerShown, setIsPickerShown] = useState(false);
   const quickDates = listQuickDates(dueDate, today);
-  // The longer label would wrap onto a second line in a narrow window.
-  const otherLabel = useIsNarrowWindow() ? 'Other' : 'Other day';
   const isOtherDate = quickDates.every(({ date }) => date !== value);
 
   function selectDate(date: LocalDate): void {
@@ -61,8 +59,8 @@ export function PaymentDateChips({
         ))}
         <Chip
           role="button"
-          icon={Calendar}
-          label={isOtherDate ? formatDate(value, today) : otherLabel}
+          icon={isNarrow ? undefined : Calendar}
+          label={isOtherDate ? formatDate(value, today) : 'Other day'}
           isSelected={isOtherDate}
           onPress={togglePicker}
         />

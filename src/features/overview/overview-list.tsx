@@ -1,6 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
-import { type ComponentProps, type ReactElement, useMemo, useRef } from 'react';
+import {
+  type ComponentProps,
+  memo,
+  type ReactElement,
+  useMemo,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentInsets } from '../../components/content-insets';
 import { SectionHeader } from '../../components/section-header';
@@ -56,7 +62,7 @@ function renderContent(item: OverviewItem, overview: Overview): ReactElement {
   }
 }
 
-export function OverviewList({
+export const OverviewList = memo(function OverviewList({
   overview,
 }: {
   overview: Overview;
@@ -80,7 +86,7 @@ export function OverviewList({
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupedItem, type GroupPosition } from '../../components/list-group';
 import { SectionHeader } from '../../components/section-header';
@@ -20,7 +20,7 @@ import { MatchRow } from './match-row';
 
 type ScheduleResultRowProps = { match: ScheduleMatch; terms: SearchTerms };
 
-export function ScheduleResultRow({
+export const ScheduleResultRow = memo(function ScheduleResultRow({
   match,
   terms,
 }: ScheduleResultRowProps): ReactElement {
@@ -37,7 +37,7 @@ export function ScheduleResultRow({
       />
     </View>
   );
-}
+});
 
 type TransactionResultRowProps = {
   transaction: TransactionMatch;
@@ -45,7 +45,7 @@ type TransactionResultRowProps = {
   position: GroupPosition;
 };
 
-export function TransactionResultRow({
+export const TransactionResultRow = memo(function TransactionResultRow({
   transaction,
   terms,
   position,
@@ -66,7 +66,7 @@ export function TransactionResultRow({
       />
     </GroupedItem>
   );
-}
+});
 
 /** The count and totals of every match. Neither kinds nor currencies are added together. */
 export function TransactionsHeader({

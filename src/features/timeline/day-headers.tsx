@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { GroupCaption } from '../../components/list-group';
@@ -17,7 +17,11 @@ import { useToday } from '../../stores/device-store';
 import { useSettings } from '../../stores/settings-store';
 import { joinLabels } from '../entries/entry-labels';
 
-export function DayHeader({ day }: { day: TimelineDay }): ReactElement {
+export const DayHeader = memo(function DayHeader({
+  day,
+}: {
+  day: TimelineDay;
+}): ReactElement {
   const today = useToday();
   const { formatDayLabel } = useFormatter();
   const formatAmount = useFormatAmount();
@@ -54,7 +58,7 @@ export function DayHeader({ day }: { day: TimelineDay }): ReactElement {
       detail={detail}
     />
   );
-}
+});
 
 export function EmptyDayHeader({ date }: { date: LocalDate }): ReactElement {
   const today = useToday();

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/card';
 import { MonthGrid } from '../../components/month-grid';
@@ -19,7 +19,7 @@ type TimelineCalendarProps = {
   onSelectDate: (date: LocalDate) => void;
 };
 
-export function TimelineCalendar({
+export const TimelineCalendar = memo(function TimelineCalendar({
   timeline,
   ...gridProps
 }: TimelineCalendarProps): ReactElement {
@@ -36,7 +36,7 @@ export function TimelineCalendar({
       <MonthGrid {...gridProps} markers={markers} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PeriodTabScreen } from '../../components/period-tab-screen';
 import { QueryContent } from '../../components/query-content';
@@ -19,7 +19,7 @@ export function TimelineScreen(): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
   const period = useTimelinePeriod();
-  const { unit, range, anchorDate, selection } = period;
+  const { unit, range, anchorDate, selection, selectDate } = period;
   const query = useTimeline(range);
 
   const { height } = useWindowDimensions();
@@ -27,10 +27,13 @@ export function TimelineScreen(): ReactElement {
   const [isExpanded, setIsExpanded] = useState(!isCompact);
   const hasCalendar = unit === 'month' && isExpanded && !query.isError;
 
-  function selectDate(date: LocalDate): void {
-    period.selectDate(date);
-    if (isCompact) setIsExpanded(false);
-  }
+  const selectCalendarDate = useCallback(
+    (date: LocalDate) => {
+      selectDate(date);
+      if (isCompact) setIsExpanded(false);
+    },
+    [isCompact, selectDate],
+  );
 
   const title =
     unit === 'month'
@@ -58,7 +61,7 @@ export function TimelineScreen(): ReactElement {
             month={range.from}
             timeline={query.data}
             selectedDate={selection?.date ?? today}
-            onSelectDate={selectDate}
+            onSelectDate={selectCalendarDate}
           />
         )
       }

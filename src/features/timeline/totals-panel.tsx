@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CurrencyTotals } from '../../components/amount';
 import { Icon } from '../../components/icon';
@@ -32,7 +32,7 @@ type TotalsPanelProps = {
 };
 
 /** The totals of a month or a year. */
-export function TotalsPanel({
+export const TotalsPanel = memo(function TotalsPanel({
   title,
   days,
   onPress,
@@ -78,7 +78,7 @@ export function TotalsPanel({
       {content}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

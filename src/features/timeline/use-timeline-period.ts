@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { type Period, usePeriod } from '../../components/use-period';
 import { isDateInRange, type LocalDate } from '../../lib/local-date';
 import { useToday } from '../../stores/device-store';
@@ -27,9 +27,10 @@ export function useTimelinePeriod(): TimelinePeriod {
       ? lastSelection
       : null;
 
-  function selectDate(date: LocalDate): void {
-    setLastSelection({ date, selectedOn: today });
-  }
+  const selectDate = useCallback(
+    (date: LocalDate) => setLastSelection({ date, selectedOn: today }),
+    [today],
+  );
 
   const tabPressRef = useRef<{ scrollToTop(): void }>(null);
   useImperativeHandle(tabPressRef, () => ({
