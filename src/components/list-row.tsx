@@ -23,6 +23,8 @@ export type ListRowProps = Pick<
   leading?: ReactNode;
   /** A view at the right. It can be a control only when the row has no `onPress`. */
   trailing?: ReactNode;
+  /** For a `trailing` control that is wider than a switch: with large text it goes under the label. */
+  isTrailingWide?: boolean;
   onPress?: () => void;
   /** Defaults to true for a pressable row with no `trailing` that is not `isDanger`. */
   hasChevron?: boolean;
@@ -41,6 +43,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  isTrailingWide = false,
   onPress,
   isDanger = false,
   hasChevron = Boolean(onPress) && !trailing && !isDanger,
@@ -50,6 +53,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isStacked = useIsLargeText();
+  const isTrailingStacked = isStacked && isTrailingWide;
   const content = (
     <>
       {icon && (
@@ -72,8 +76,11 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
+        {isTrailingStacked && (
+          <View style={styles.stackedTrailing}>{trailing}</View>
+        )}
       </View>
-      {trailing}
+      {!isTrailingStacked && trailing}
       {hasChevron && (
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       )}
@@ -120,5 +127,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  stackedTrailing: { alignItems: 'flex-start' },
   texts: { maxWidth: '100%' },
 });

@@ -35,6 +35,8 @@ export function QueryContent<Data>({
     if (!isFullScreen) return <>{state}</>;
     return (
       <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           contentColumnStyle,

@@ -1,19 +1,15 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, Ref } from 'react';
-import {
-  StyleSheet,
-  type TextInput,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { toAsciiDigits } from '../lib/money';
 import { fonts, radii, sizes, spacing } from '../theme';
 import { Icon, type IconComponent } from './icon';
 import { Input } from './input';
 import { ListRow, type ListRowProps } from './list-row';
-import { MAX_FONT_SCALE } from './text';
+
 import { Touchable } from './touchable';
+import { useFontScale } from './use-font-scale';
 import { useTheme } from './use-theme';
 
 const DIGIT_WIDTH = 11;
@@ -67,7 +63,7 @@ export function Stepper({
   max,
   ...inputProps
 }: StepperProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const currentNumber = Number.parseInt(value, 10);
   const width =
     Math.max(value.length, 2) * DIGIT_WIDTH * fontScale + spacing.sm;
@@ -126,6 +122,7 @@ export function StepperRow({
       label={title ?? stepperProps.label}
       subtitle={subtitle}
       error={error}
+      isTrailingWide
       trailing={<Stepper {...stepperProps} />}
     />
   );

@@ -95,7 +95,8 @@ const styles = StyleSheet.create({
   },
   bar: {
     width: '100%',
-    maxWidth: 460,
+    // As on a phone, the bar is slightly wider than the content, so no row shows beside it.
+    maxWidth: sizes.maxContentWidth + spacing.sm,
     height: sizes.tabBar,
     flexDirection: 'row',
     padding: 6,

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, typography } from '../theme';
 import { RowError } from './field-error';
 import { Icon, type IconComponent } from './icon';
 import { Input, type InputProps } from './input';
 import { RowSeparator } from './list-group';
+import { useFontScale } from './use-font-scale';
+
+const MULTILINE_PADDING = 15;
 
 type TextFieldProps = InputProps & { icon?: IconComponent; error?: string };
 
@@ -14,12 +17,17 @@ export function TextField({
   error,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  // The icon is centred on the first line.
+  const lineHeight = typography.label.lineHeight * useFontScale();
+  const iconHeight = inputProps.multiline
+    ? lineHeight + 2 * MULTILINE_PADDING
+    : sizes.listRow;
   return (
     <View>
       <RowSeparator />
       <View style={styles.row}>
         {icon && (
-          <View style={styles.icon}>
+          <View style={[styles.icon, { height: iconHeight }]}>
             <Icon icon={icon} color={error ? 'danger' : 'textSecondary'} />
           </View>
         )}
@@ -45,7 +53,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.card,
   },
-  icon: { height: sizes.listRow, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
   input: { flex: 1, minHeight: sizes.listRow },
-  multilineInput: { maxHeight: 160, paddingTop: 15, paddingBottom: 15 },
+  multilineInput: {
+    maxHeight: 160,
+    paddingTop: MULTILINE_PADDING,
+    paddingBottom: MULTILINE_PADDING,
+  },
 });

@@ -1,5 +1,6 @@
 import type { FormatAmount } from '../../components/use-format-amount';
 import type { OccurrenceDetail } from '../../db/occurrences';
+import type { Formatter } from '../../lib/formatting';
 import {
   type InstallmentAdjustment,
   previewInstallmentAdjustment,
@@ -23,14 +24,14 @@ export function describeAdjustment(
   { ledger, occurrence }: OccurrenceDetail,
   amountMinor: number,
   formatAmount: FormatAmount,
+  { formatCount }: Formatter,
 ): string {
   const { currency } = ledger.schedule;
   const { removedCount, changedPayment, raisedTotalMinor } =
     previewInstallmentAdjustment(ledger, occurrence.index, amountMinor);
 
   const sentences = [
-    removedCount > 0 &&
-      `${removedCount} ${removedCount === 1 ? 'payment' : 'payments'} fewer.`,
+    removedCount > 0 && `${formatCount(removedCount, 'payment')} fewer.`,
     changedPayment &&
       describeChangedPayment(
         changedPayment,

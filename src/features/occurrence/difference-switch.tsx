@@ -24,7 +24,7 @@ export function DifferenceSwitch({
   ...switchProps
 }: DifferenceSwitchProps): ReactElement | null {
   const today = useToday();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const formatAmount = useFormatAmount();
   const { occurrence } = detail;
   const { type, kind, currency } = occurrence.schedule;
@@ -37,7 +37,7 @@ export function DifferenceSwitch({
           label="Adjust the plan"
           subtitle={
             switchProps.isOn
-              ? describeAdjustment(detail, amountMinor, formatAmount)
+              ? describeAdjustment(detail, amountMinor, formatAmount, formatter)
               : 'The other payments stay as they are.'
           }
           {...switchProps}
@@ -47,7 +47,10 @@ export function DifferenceSwitch({
   }
   if (shortfallMinor <= 0) return null;
 
-  const restDate = formatDate(getLaterDate(occurrence.date, today), today);
+  const restDate = formatter.formatDate(
+    getLaterDate(occurrence.date, today),
+    today,
+  );
   const status = LABELS_BY_KIND[kind].unpaid.toLowerCase();
   return (
     <ListGroup>

@@ -34,7 +34,7 @@ function OverrideForm({ detail, amountText }: OverrideFormProps): ReactElement {
   const { ledger, occurrence } = detail;
   const { name, type, currency } = ledger.schedule;
   const today = useToday();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const formatAmount = useFormatAmount();
   const { write, isPending } = useWrite();
   const amount = useOccurrenceAmount(occurrence, amountText);
@@ -48,7 +48,7 @@ function OverrideForm({ detail, amountText }: OverrideFormProps): ReactElement {
     amountMinor === scheduled.amountMinor && date === scheduled.date;
   const effect =
     type === 'installment' && amountMinor !== null && amount.isChanged
-      ? describeAdjustment(detail, amountMinor, formatAmount)
+      ? describeAdjustment(detail, amountMinor, formatAmount, formatter)
       : 'Only this one changes. The others stay as they are.';
 
   function resetFields(): void {
@@ -76,7 +76,7 @@ function OverrideForm({ detail, amountText }: OverrideFormProps): ReactElement {
       <OccurrenceHeading occurrence={occurrence} />
       <AmountCard
         title="Amount"
-        caption={`Scheduled as ${formatAmount(scheduled.amountMinor, currency)} on ${formatDate(scheduled.date, today)}`}
+        caption={`Scheduled as ${formatAmount(scheduled.amountMinor, currency)} on ${formatter.formatDate(scheduled.date, today)}`}
       >
         <AmountInput label="Amount" {...amount.inputProps} />
       </AmountCard>

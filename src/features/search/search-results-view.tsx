@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { EmptyState } from '../../components/empty-state';
 import { QueryContent } from '../../components/query-content';
 import type { SearchQuery } from '../../lib/search-query';
@@ -32,21 +33,24 @@ export function SearchResultsView({
         schedules.length === 0 && transactions.length === 0
       }
       emptyState={
-        <EmptyState
-          icon={SearchX}
-          title="No matches"
-          message={
-            onClearFilters
-              ? 'Nothing fits these filters. Remove them to search everything.'
-              : 'Try part of a name, a note, a category or an amount.'
-          }
-          secondaryAction={
-            onClearFilters && {
-              label: 'Clear filters',
-              onPress: onClearFilters,
+        // The wrapper keeps it at the top: centred, it would be under the keyboard.
+        <View>
+          <EmptyState
+            icon={SearchX}
+            title="No matches"
+            message={
+              onClearFilters
+                ? 'Nothing fits these filters. Remove them to search everything.'
+                : 'Try part of a name, a note, a category or an amount.'
             }
-          }
-        />
+            secondaryAction={
+              onClearFilters && {
+                label: 'Clear filters',
+                onPress: onClearFilters,
+              }
+            }
+          />
+        </View>
       }
     >
       {(results) => (

@@ -25,7 +25,8 @@ export function TimelineScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const isCompact = useIsLargeText() || height < MIN_CALENDAR_WINDOW_HEIGHT;
   const [isExpanded, setIsExpanded] = useState(!isCompact);
-  const hasCalendar = unit === 'month' && isExpanded && !query.isError;
+  const canShowCalendar = unit === 'month' && !query.isError;
+  const hasCalendar = canShowCalendar && isExpanded;
 
   const selectCalendarDate = useCallback(
     (date: LocalDate) => {
@@ -47,7 +48,7 @@ export function TimelineScreen(): ReactElement {
       periodTitle={title}
       isScrollable={false}
       disclosure={
-        unit === 'month'
+        canShowCalendar
           ? {
               isExpanded,
               hint: `${isExpanded ? 'Hides' : 'Shows'} the calendar`,
