@@ -2,7 +2,7 @@ import { groupByKey, splitIntoChunks, sumNumbers } from '../lib/arrays';
 import { type Backup, MAX_BACKUP_BYTE_COUNT } from '../lib/backup-format';
 import { parseBackup, type ParseBackupResult } from '../lib/backup-parser';
 import { UNCATEGORIZED_ID } from '../lib/default-categories';
-import { compareDates, type LocalDate } from '../lib/local-date';
+import type { LocalDate } from '../lib/local-date';
 import {
   type Draft,
   RECORD_TYPES,
@@ -23,7 +23,7 @@ import type { ChangeSet } from './changes';
 import type { Database, WriteSession } from './database';
 import { MIGRATIONS } from './migrations';
 import { selectVersionsByIds } from './record-writer';
-import { BATCH_SIZE } from './sql';
+import { BATCH_SIZE, runWithoutIndexes } from './sql';
 import { TABLES } from './tables';
 
 export type ReadBackupResult =
@@ -117,22 +117,21 @@ export function restoreBackup(
     const repostedDrafts = await selectRepostedDrafts(session, backup, today);
     const draftsByType: DraftsByType = {
       ...entries,
-      // In date order, each insert lands near the previous one in every index that includes a date.
-      transaction: [...entries.transaction, ...repostedDrafts].sort(
-        (left, right) => compareDates(left.date, right.date),
-      ),
+      transaction: [...entries.transaction, ...repostedDrafts],
     };
 
     const totalCount = sumNumbers(
       RECORD_TYPES.map((recordType) => draftsByType[recordType].length),
     );
     let savedCount = 0;
-    for (const recordType of RECORD_TYPES) {
-      await replaceAllRecords(session, recordType, draftsByType, (count) => {
-        savedCount += count;
-        onProgress?.(savedCount / totalCount);
-      });
-    }
+    await runWithoutIndexes(session, TABLES.transaction.name, async () => {
+      for (const recordType of RECORD_TYPES) {
+        await replaceAllRecords(session, recordType, draftsByType, (count) => {
+          savedCount += count;
+          onProgress?.(savedCount / totalCount);
+        });
+      }
+    });
     await session.insertAbsentTombstones(
       'transaction',
       entries.deletedTransaction.map(({ id }) => id),

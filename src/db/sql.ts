@@ -25,6 +25,25 @@ export async function runInTransaction<Result>(
   }
 }
 
+/**
+ * For a write of every row of `table`: building an index once is a sort, while maintaining it touches a random page per row.
+ * Call it inside a transaction, whose rollback restores the indexes.
+ */
+export async function runWithoutIndexes(
+  sql: SqlExecutor,
+  table: string,
+  task: () => Promise<void>,
+): Promise<void> {
+  // The primary key's index has no definition and stays.
+  const indexes = await sql.selectAll<{ name: string; definition: string }>(
+    "SELECT name, sql AS definition FROM sqlite_schema WHERE type = 'index' AND tbl_name = ? AND sql IS NOT NULL",
+    [table],
+  );
+  for (const { name } of indexes) await sql.run(`DROP INDEX ${name}`);
+  await task();
+  for (const { definition } of indexes) await sql.run(definition);
+}
+
 /** Inserts `rows`, replacing those with the same primary key. */
 export async function replaceRows(
   sql: SqlExecutor,

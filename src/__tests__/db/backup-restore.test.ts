@@ -200,3 +200,28 @@ describe('readBackupFile', () => {
     expect(await readBackupFile(file)).toMatchObject({ reason: 'unreadable' });
   });
 });
+
+describe('the indexes', () => {
+  const readSchema = (database) =>
+    database.read((session) =>
+      session.selectAll('SELECT name, sql FROM sqlite_schema ORDER BY name'),
+    );
+
+  it('are the same after a restore', async () => {
+    await copyToTarget();
+
+    expect(await readSchema(target)).toEqual(await readSchema(source));
+  });
+
+  it('are the same after a restore that failed midway', async () => {
+    const backup = await createBackup(source);
+
+    await expect(
+      restoreBackup(target, backup, TODAY, () => {
+        throw IO_ERROR;
+      }),
+    ).rejects.toBe(IO_ERROR);
+
+    expect(await readSchema(target)).toEqual(await readSchema(source));
+  });
+});
