@@ -14,6 +14,7 @@ import {
   joinLabels,
   LABELS_BY_KIND,
 } from '../entries/entry-labels';
+import { useIsTallWindow } from './use-is-tall-window';
 
 // The offer shares a fixed height with the amount, the name and the chips.
 const MAX_OFFER_FONT_SCALE = 1.5;
@@ -31,6 +32,7 @@ export function DueBillOffer({
   onAccept,
 }: DueBillOfferProps): ReactElement {
   const { colors } = useTheme();
+  const isTall = useIsTallWindow();
   const today = useToday();
   const formatter = useFormatter();
   const formatAmount = useFormatAmount();
@@ -40,7 +42,7 @@ export function DueBillOffer({
   return (
     <FontScaleLimitContext value={MAX_OFFER_FONT_SCALE}>
       <View style={[styles.offer, { borderColor: colors.outline }]}>
-        <View accessible style={styles.texts}>
+        <View accessible style={[styles.texts, isTall && styles.tallTexts]}>
           <Text variant="rowTitle" numberOfLines={1}>
             {schedule.name}
           </Text>
@@ -82,4 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   texts: { flex: 1, paddingVertical: spacing.xxs },
+  tallTexts: { paddingVertical: spacing.sm },
 });
