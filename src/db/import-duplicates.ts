@@ -12,7 +12,7 @@ import { BATCH_SIZE, JSON_LIST, type SqlExecutor } from './sql';
 
 const DATES_PER_QUERY = 30;
 
-/** Returns the id of the stored transaction of each row that was imported before, or that this app exported. */
+/** Returns the id of the stored record of each row that was imported before, or that this app exported. */
 async function matchRowsByKey(
   sql: SqlExecutor,
   rows: readonly ImportRow[],
@@ -26,7 +26,8 @@ async function matchRowsByKey(
       id: string;
       importKey: string | null;
     }>(
-      `SELECT id, importKey FROM transactions WHERE importKey IN ${JSON_LIST} OR id IN ${JSON_LIST}`,
+      `SELECT id, importKey FROM transactions WHERE importKey IN ${JSON_LIST} OR id IN ${JSON_LIST}
+       UNION ALL SELECT id, importKey FROM schedules WHERE importKey IS NOT NULL`,
       [
         JSON.stringify(batch.map(({ importKey }) => importKey)),
         JSON.stringify(batch.flatMap(({ sourceId }) => sourceId ?? [])),
@@ -99,7 +100,7 @@ export async function selectNewRows(
   return rows.filter((row) => newRows.has(row));
 }
 
-/** A schedule has no `importKey`, so its id derives from the key. */
+/** Derived, so that a subscription is recognised after it was renamed. */
 export function deriveImportedScheduleId(row: ImportSchedule): string {
   return deriveScheduleId(`import/${row.importKey}`);
 }

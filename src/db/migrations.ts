@@ -1,11 +1,13 @@
 import type { SqlConnection } from '../services/sql-connection';
 import { CREATE_RECORD_TABLES } from './schema/record-tables';
+import { ADD_SCHEDULE_IMPORT_KEY } from './schema/schedule-import-key';
 import { CREATE_SYNC_TABLES } from './schema/sync-tables';
 import { runInTransaction } from './sql';
 
 /** Entry n upgrades version n to n + 1. A released entry never changes, and a new one only adds. */
 export const MIGRATIONS: readonly string[] = [
   CREATE_RECORD_TABLES + CREATE_SYNC_TABLES,
+  ADD_SCHEDULE_IMPORT_KEY,
 ];
 
 export async function readSchemaVersion(

@@ -1,7 +1,7 @@
 import { getEarlierDate, type LocalDate } from '../lib/local-date';
 import type { Draft, Schedule, Transaction } from '../lib/records';
 import {
-  getConvertedScheduleId,
+  buildConvertedSchedule,
   linkTransaction,
 } from '../lib/schedules/conversion';
 import { buildPaymentDraft } from '../lib/schedules/drafts';
@@ -56,7 +56,7 @@ export function createSchedule(
       ? await requireTransaction(session, convertedTransactionId)
       : null;
     const schedule = converted
-      ? { ...draft, id: getConvertedScheduleId(converted, draft.id) }
+      ? buildConvertedSchedule(converted, draft)
       : draft;
 
     await session.saveRecords('schedule', [schedule]);

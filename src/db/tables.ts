@@ -60,6 +60,7 @@ export const TABLES: {
       isAmountEstimated: 'boolean',
       annualRateBasisPoints: 'value',
       principalMinor: 'value',
+      importKey: 'value',
       updatedAt: 'value',
     },
   },

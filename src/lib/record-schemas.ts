@@ -69,6 +69,7 @@ const scheduleSchema = z
     isAmountEstimated: z.boolean(),
     annualRateBasisPoints: z.int().nonnegative().nullable(),
     principalMinor: z.int().positive().nullable(),
+    importKey: z.string().nullable().default(null),
     updatedAt: timestampSchema,
   })
   .refine(

@@ -87,6 +87,8 @@ export type Schedule = Term & {
   annualRateBasisPoints: number | null;
   /** The amount borrowed: the price minus the down payment. Null unless the plan was entered with a rate. */
   principalMinor: number | null;
+  /** Set on a plan that replaced a transaction, so that an import does not add that transaction again. */
+  importKey: string | null;
   updatedAt: Timestamp;
 };
 

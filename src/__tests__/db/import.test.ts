@@ -19,6 +19,7 @@ import { parseLines, WALLOS_HEADER } from '../support/csv-files';
 import { exportText, importLines } from '../support/import-lines';
 import {
   addBill,
+  addPlan,
   addTransaction,
   openTestDatabase,
   readTransactions,
@@ -105,6 +106,39 @@ describe('payments', () => {
     await importLines(database, [HEADER, BUS, BUS]);
     await importLines(database, [HEADER, BUS, BUS]);
     expect(await readTransactions(database)).toHaveLength(2);
+  });
+
+  it('recognises a row whose payment was converted to a plan', async () => {
+    await importLines(database, [HEADER, BUS]);
+    const [{ id }] = await readTransactions(database);
+    await addPlan(database, {}, { convertedTransactionId: id });
+
+    await importLines(database, [HEADER, BUS]);
+
+    expect(await readTransactions(database)).toEqual([]);
+  });
+
+  it('recognises a purchase that was entered by hand and converted to a plan', async () => {
+    const convertedTransactionId = await addTransaction(database, {
+      name: 'Bus',
+      amountMinor: 290,
+      date: '2026-11-03',
+    });
+    await addPlan(database, {}, { convertedTransactionId });
+
+    await importLines(database, [HEADER, BUS]);
+
+    expect(await readTransactions(database)).toEqual([]);
+  });
+
+  it('matches a converted purchase with one row only', async () => {
+    await importLines(database, [HEADER, BUS]);
+    const [{ id }] = await readTransactions(database);
+    await addPlan(database, {}, { convertedTransactionId: id });
+
+    await importLines(database, [HEADER, BUS, BUS]);
+
+    expect(await readTransactions(database)).toHaveLength(1);
   });
 
   it('imports a deleted payment again', async () => {

@@ -10,7 +10,9 @@ import { join } from 'node:path';
 import { openNodeSqlConnection } from '../../../dev/sql-connection.node';
 import { createFakeCloud } from '../../../dev/syncstore.fake';
 import { restoreBackup } from '../../db/backup-restore';
+import { selectBackupChunks } from '../../db/backup-writer';
 import { MIGRATIONS } from '../../db/migrations';
+import { selectRecordsByIds } from '../../db/tables';
 import { derivePaymentId } from '../../lib/record-ids';
 import { readBackupText } from '../support/backups';
 import {
@@ -30,10 +32,14 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(directory, { recursive: true }));
 
-function openDatabaseCopy(version) {
+function connectToCopy(version) {
   const filePath = join(directory, 'dueline.db');
   copyFileSync(join(FORMATS_DIRECTORY, version, 'dueline.db'), filePath);
-  return openTestDatabase({ connection: openNodeSqlConnection(filePath) });
+  return openNodeSqlConnection(filePath);
+}
+
+function openDatabaseCopy(version) {
+  return openTestDatabase({ connection: connectToCopy(version) });
 }
 
 it('has fixtures for every format version', () => {
@@ -77,6 +83,20 @@ describe.each(versions)('format version %s', (version) => {
     expect(await readVisibleState(database)).toMatchObject(expected);
   });
 
+  it('restores the backup that is made before its migration', async () => {
+    const connection = connectToCopy(version);
+    let text = '';
+    for await (const chunk of selectBackupChunks(connection, new Date(0))) {
+      text += chunk;
+    }
+    await connection.close();
+
+    const database = await openTestDatabase();
+    await restoreBackup(database, (await readBackupText(text)).backup, TODAY);
+
+    expect(await readVisibleState(database)).toMatchObject(expected);
+  });
+
   it('pulls its sync records whole', async () => {
     const cloud = createFakeCloud();
     await cloud
@@ -97,4 +117,24 @@ describe.each(versions)('format version %s', (version) => {
       ),
     ).toEqual(payments.map(({ id }) => id));
   });
+});
+
+it("takes a schedule's importKey from the payload that version 1 preserved", async () => {
+  const connection = connectToCopy('1');
+  const [{ id, updatedAt }] = await connection.selectAll(
+    'SELECT id, updatedAt FROM schedules',
+  );
+  await connection.run(
+    "INSERT INTO sync_preserved_payloads VALUES ('schedule', ?, ?, ?, 1)",
+    [id, updatedAt, '{"fields":{"importKey":"key#1"},"version":1}'],
+  );
+
+  const database = await openTestDatabase({ connection });
+
+  expect(
+    await database.read((session) =>
+      selectRecordsByIds(session, 'schedule', [id]),
+    ),
+  ).toMatchObject([{ importKey: 'key#1' }]);
+  await database.close();
 });

@@ -94,6 +94,7 @@ const schedule = fc
       autopayStartDate: createNullableArbitrary(date),
       isAmountEstimated: fc.boolean(),
       annualRateBasisPoints: createNullableArbitrary(fc.nat(10_000)),
+      importKey: createNullableArbitrary(text),
       principalMinor: createNullableArbitrary(
         fc.integer({ min: 1, max: 10_000_000 }),
       ),

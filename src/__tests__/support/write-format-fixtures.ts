@@ -49,6 +49,8 @@ async function seedRecords(database) {
     { name: 'Loan', annualRateBasisPoints: 600, principalMinor: 9900 },
     { paidCount: 1, downPayment: { amountMinor: 2500, date: TODAY } },
   );
+  const convertedTransactionId = await addTransaction(database);
+  await addPlan(database, { name: 'Converted' }, { convertedTransactionId });
 }
 
 async function writeFixtures() {

@@ -1,3 +1,4 @@
+import { createKeySequencer, getContentKey } from '../csv-import/import-key';
 import { countDaysBetween, type LocalDate } from '../local-date';
 import { derivePaymentId, deriveScheduleId } from '../record-ids';
 import type { Draft, Schedule, Transaction } from '../records';
@@ -9,12 +10,26 @@ import { buildSeries, getSeriesDate } from './series';
 const MAX_EARLY_DAY_COUNT = 7;
 
 /** Derived, so that two devices make one schedule. A second conversion takes `draftId`, or it would inherit the first one's payments. */
-export function getConvertedScheduleId(
+function getConvertedScheduleId(
   transaction: Transaction,
   draftId: string,
 ): string {
   const derivedId = deriveScheduleId(transaction.id);
   return transaction.scheduleId === derivedId ? draftId : derivedId;
+}
+
+/** A plan replaces `transaction`, so it takes over the key by which an import recognises that purchase. */
+export function buildConvertedSchedule(
+  transaction: Transaction,
+  draft: Draft<Schedule>,
+): Draft<Schedule> {
+  const id = getConvertedScheduleId(transaction, draft.id);
+  if (draft.type === 'recurring') return { ...draft, id };
+
+  const addOrdinal = createKeySequencer();
+  const importKey =
+    transaction.importKey ?? addOrdinal(getContentKey(transaction));
+  return { ...draft, id, importKey };
 }
 
 /** False for a payment so far ahead of the start that it belongs to the period before. */

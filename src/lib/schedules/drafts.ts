@@ -58,6 +58,7 @@ export function buildBillDraft(fields: BillFields): Draft<Schedule> {
     isAmountEstimated: false,
     annualRateBasisPoints: null,
     principalMinor: null,
+    importKey: null,
     ...fields,
   };
 }
