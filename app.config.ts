@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   name: 'Dueline',
   slug: 'dueline',
   scheme: 'dueline',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -16,7 +16,7 @@ const config: ExpoConfig = {
   ios: {
     appleTeamId: identifiers.teamId || undefined,
     bundleIdentifier: identifiers.bundleId,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
