@@ -12,7 +12,10 @@ import { useAppStatus } from '../../stores/device-store';
 import { ServicesContext, useServices } from '../../stores/services-context';
 import { useSettings, useSettingsStore } from '../../stores/settings-store';
 import { AppLockStoreContext, createAppLockStore } from './app-lock-store';
-import { createLockAwareDialogs } from './lock-aware-dialogs';
+import {
+  createLockAwareDialogs,
+  createLockAwareFiles,
+} from './lock-aware-services';
 import { LockScreen } from './lock-screen';
 import { PrivacyOverlay } from './privacy-overlay';
 
@@ -40,6 +43,7 @@ export function AppLockGate({
     () => ({
       ...services,
       dialogs: createLockAwareDialogs(services.dialogs, store),
+      files: createLockAwareFiles(services.files, store),
     }),
     [services, store],
   );

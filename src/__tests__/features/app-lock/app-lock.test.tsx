@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, press, runAndFlush } from '../../support/interactions';
+import {
+  advanceTimers,
+  enterText,
+  press,
+  runAndFlush,
+} from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
 const CANCELLED = { ok: false, reason: 'cancelled' };
@@ -130,6 +135,29 @@ describe('on return from the background', () => {
     await runAndFlush(() => resolvePrompt({ ok: true }));
     await app.setAppStatus('active');
     expect(queryContent()).toBeNull();
+  });
+});
+
+describe('a backup that ends after the app has locked', () => {
+  async function lockDuringBackup() {
+    const app = await renderLockedApp({}, '/settings/backup');
+    app.sqlFaults.readDelayMilliseconds = 1000;
+    await press(/^Back up now/);
+    await returnFromBackground(app, CANCELLED);
+    app.sqlFaults.readDelayMilliseconds = 0;
+    await advanceTimers(5000);
+    return app;
+  }
+
+  it('opens no share sheet', async () => {
+    const app = await lockDuringBackup();
+    expect(app.services.files.sharedFiles).toEqual([]);
+  });
+
+  it('opens its share sheet after the unlock', async () => {
+    const app = await lockDuringBackup();
+    await returnFromBackground(app, { ok: true });
+    expect(app.services.files.sharedFiles).toHaveLength(1);
   });
 });
 

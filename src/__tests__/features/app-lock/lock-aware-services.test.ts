@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { createFakeDialogs } from '../../../../dev/dialogs.fake';
-import { createLockAwareDialogs } from '../../../features/app-lock/lock-aware-dialogs';
+import { createLockAwareDialogs } from '../../../features/app-lock/lock-aware-services';
 
 const ACTION_SHEET = { options: [{ label: 'Delete', value: 'delete' }] };
 

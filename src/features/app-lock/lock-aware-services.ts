@@ -1,4 +1,5 @@
 import type { Dialogs } from '../../services/dialogs';
+import type { Files, TextChunks } from '../../services/files';
 import type { AppLockStore } from './app-lock-store';
 
 function waitUntilUnlocked(store: AppLockStore): Promise<void> {
@@ -35,5 +36,19 @@ export function createLockAwareDialogs(
       const value = await dialogs.showActionSheet(request);
       return store.getState().isLocked ? null : value;
     },
+  };
+}
+
+/** The share sheet opens after the last chunk, and iOS draws it above the lock screen. So the chunks end only once the app is unlocked. */
+export function createLockAwareFiles(files: Files, store: AppLockStore): Files {
+  async function* endAfterUnlock(chunks: TextChunks): AsyncIterable<string> {
+    for await (const chunk of chunks) yield chunk;
+    await waitUntilUnlocked(store);
+  }
+
+  return {
+    ...files,
+    shareFile: (request) =>
+      files.shareFile({ ...request, chunks: endAfterUnlock(request.chunks) }),
   };
 }
