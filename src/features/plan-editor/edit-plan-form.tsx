@@ -57,11 +57,13 @@ export function EditPlanForm(props: SavedPlan): ReactElement {
   const [plan] = useState(props);
   const { ledger, payments } = plan;
   const { schedule } = ledger;
-  const [context] = useState(usePlanFormContext());
+  const context = usePlanFormContext();
+  const [openedOn] = useState(context.today);
   const [initialInput] = useState(() => toPlanInput(ledger, context));
   const createSchema = useCallback(
-    (input: PlanTermsInput) => createPlanEditSchema(plan, input, context),
-    [plan, context],
+    (input: PlanTermsInput) =>
+      createPlanEditSchema(plan, input, context, openedOn),
+    [plan, context, openedOn],
   );
   const { form, termsInput, terms, pendingMessage } = usePlanForm(
     initialInput,

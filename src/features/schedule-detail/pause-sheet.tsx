@@ -8,7 +8,12 @@ import { ListGroup } from '../../components/list-group';
 import { SwitchRow } from '../../components/switch';
 import { useFormatter } from '../../components/use-formatter';
 import { pauseSchedule } from '../../db/schedules';
-import { addDays, addMonths, getLaterDate } from '../../lib/local-date';
+import {
+  addDays,
+  addMonths,
+  getLaterDate,
+  type LocalDate,
+} from '../../lib/local-date';
 import type { Pause, Schedule } from '../../lib/records';
 import type { Ledger } from '../../lib/schedules/ledger';
 import { applyPause, getEarliestPauseDate } from '../../lib/schedules/pauses';
@@ -28,10 +33,13 @@ function PauseForm({ ledger }: { ledger: Ledger }): ReactElement {
   const { formatCount, formatDate } = useFormatter();
   const { write, isPending } = useWrite();
   const earliestDate = getEarliestPauseDate(ledger);
-  const [pause, setPause] = useState<Pause>({
-    from: getLaterDate(today, earliestDate),
-    until: null,
-  });
+  // Until a start is selected it follows `today`, which changes while the sheet is open.
+  const [selectedFrom, setSelectedFrom] = useState<LocalDate | null>(null);
+  const [until, setUntil] = useState<LocalDate | null>(null);
+  const pause: Pause = {
+    from: selectedFrom ?? getLaterDate(today, earliestDate),
+    until,
+  };
   const result = applyPause(ledger, pause);
   const reason = result.ok ? null : result.reason;
 
@@ -65,7 +73,7 @@ function PauseForm({ ledger }: { ledger: Ledger }): ReactElement {
           label="Pause from"
           value={pause.from}
           minDate={earliestDate}
-          onChange={(from) => setPause({ ...pause, from })}
+          onChange={setSelectedFrom}
           error={
             reason === 'laterOccurrenceSettled'
               ? 'Choose a date after the last paid or skipped payment'
@@ -76,12 +84,7 @@ function PauseForm({ ledger }: { ledger: Ledger }): ReactElement {
           icon={CirclePlay}
           label="Resume automatically"
           isOn={pause.until !== null}
-          onChange={(isOn) =>
-            setPause({
-              ...pause,
-              until: isOn ? addMonths(pause.from, 1) : null,
-            })
-          }
+          onChange={(isOn) => setUntil(isOn ? addMonths(pause.from, 1) : null)}
         />
         {pause.until !== null && (
           <DateField
@@ -92,7 +95,7 @@ function PauseForm({ ledger }: { ledger: Ledger }): ReactElement {
               label: formatCount(monthCount, 'month'),
               date: addMonths(pause.from, monthCount),
             }))}
-            onChange={(until) => setPause({ ...pause, until })}
+            onChange={setUntil}
             error={
               reason === 'resumeNotAfterStart'
                 ? 'Choose a date after the pause begins'

@@ -12,6 +12,7 @@ import { Text } from '../../components/text';
 import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import { createPayoffTransaction } from '../../db/payments';
+import { getEarlierDate, type LocalDate } from '../../lib/local-date';
 import { parseAmount } from '../../lib/money';
 import type { Ledger } from '../../lib/schedules/ledger';
 import { getScheduleProgress } from '../../lib/schedules/schedule-progress';
@@ -32,7 +33,9 @@ function PayoffForm({ ledger }: { ledger: Ledger }): ReactElement {
   const [amountText, setAmountText] = useState(() =>
     formatAmountInput(remaining?.amountMinor ?? 0, currency),
   );
-  const [date, setDate] = useState(today);
+  // Until a date is selected it follows `today`, which changes while the sheet is open.
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const date = getEarlierDate(selectedDate ?? today, today);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const amount = parseAmount(amountText, { currency, decimalSeparator });
 
@@ -83,7 +86,7 @@ function PayoffForm({ ledger }: { ledger: Ledger }): ReactElement {
           label="Date"
           value={date}
           maxDate={today}
-          onChange={setDate}
+          onChange={setSelectedDate}
         />
       </ListGroup>
       <Button label="Pay off plan" isBusy={isPending} onPress={savePayoff} />
