@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { FormScreen } from '../../components/form-screen';
 import { ListGroup } from '../../components/list-group';
-import { Text } from '../../components/text';
+import { ScreenIntro } from '../../components/screen-intro';
 import { useFormatDateTime } from '../../components/use-format-date-time';
 import type { Backup } from '../../lib/backup-format';
 import { useRecordCountsQuery } from '../../queries/backups';
 import { useServices } from '../../stores/services-context';
 import { useSettings } from '../../stores/settings-store';
-import { spacing } from '../../theme';
 import { RecordCountRows } from './record-count-rows';
 
 type RestorePreviewProps = { backup: Backup; onConfirm: () => void };
@@ -41,15 +39,11 @@ export function RestorePreview({
       title="Restore"
       footer={<Button label="Restore this backup" onPress={confirmRestore} />}
     >
-      <View style={styles.heading}>
-        <Text variant="caption" color="textSecondary">
-          Backed up
-        </Text>
-        <Text variant="headline" role="heading">
-          {formatDateTime(new Date(backup.createdAt))}
-        </Text>
-        <Text color="textSecondary">{consequence}</Text>
-      </View>
+      <ScreenIntro
+        caption="Backed up"
+        title={formatDateTime(new Date(backup.createdAt))}
+        message={consequence}
+      />
       <ListGroup
         title="In this backup"
         footer="Dueline backs up your current data first, so you can go back to it from Automatic backups."
@@ -59,7 +53,3 @@ export function RestorePreview({
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, padding: spacing.xs },
-});

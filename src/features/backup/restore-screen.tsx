@@ -4,9 +4,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/empty-state';
-import { JobProgressBar } from '../../components/progress-bar';
+import { JobStatus } from '../../components/job-status';
 import { Screen } from '../../components/screen';
 import { MAX_BACKUP_MEGABYTES } from '../../lib/backup-format';
 import { useShowToast } from '../../stores/toast-store';
@@ -102,17 +101,7 @@ function RestoreStatus({
       );
     default:
       return (
-        <EmptyState
-          {...PROGRESS_TEXTS[state.step]}
-          illustration={
-            <View style={styles.progress}>
-              <JobProgressBar
-                progress={state.progress}
-                label={PROGRESS_TEXTS[state.step].title}
-              />
-            </View>
-          }
-        />
+        <JobStatus {...PROGRESS_TEXTS[state.step]} progress={state.progress} />
       );
   }
 }
@@ -142,7 +131,3 @@ export function RestoreScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { width: 240 },
-});

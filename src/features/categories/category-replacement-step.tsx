@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { FormScreen } from '../../components/form-screen';
-import { Text } from '../../components/text';
+import { ScreenIntro } from '../../components/screen-intro';
 import { useFormatter } from '../../components/use-formatter';
 import type { CategoryUsage } from '../../db/categories';
 import type { CategoryIndex } from '../../lib/category-index';
 import { UNCATEGORIZED_ID } from '../../lib/default-categories';
 import type { Category } from '../../lib/records';
-import { spacing } from '../../theme';
 import { CategoryChoices } from './category-choices';
 
 type CategoryReplacementStepProps = {
@@ -57,14 +55,10 @@ export function CategoryReplacementStep({
         />
       }
     >
-      <View style={styles.heading}>
-        <Text variant="section" role="heading">
-          Choose a replacement
-        </Text>
-        <Text color="textSecondary">
-          {`Deleting ${subject} moves ${usageText} to the category you choose.`}
-        </Text>
-      </View>
+      <ScreenIntro
+        title="Choose a replacement"
+        message={`Deleting ${subject} moves ${usageText} to the category you choose.`}
+      />
       <CategoryChoices
         index={index}
         categories={index.listTopLevelCategories(category.kind)}
@@ -75,7 +69,3 @@ export function CategoryReplacementStep({
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, paddingHorizontal: spacing.xs },
-});

@@ -7,7 +7,7 @@ import { useContentInsets } from '../../components/content-insets';
 import { EmptyState } from '../../components/empty-state';
 import { QueryContent } from '../../components/query-content';
 import { Screen } from '../../components/screen';
-import { Text } from '../../components/text';
+import { ScreenIntro } from '../../components/screen-intro';
 import { useFormatter } from '../../components/use-formatter';
 import { getEntryEditorRoute, IMPORT_ROUTE } from '../../lib/routes';
 import { useScheduleSuggestions } from '../../queries/recurring-suggestions';
@@ -58,15 +58,10 @@ export function FindBillsScreen(): ReactElement {
             contentContainerStyle={contentInsets}
             keyExtractor={({ id }) => id}
             ListHeaderComponent={
-              <View style={styles.header}>
-                <Text variant="headline" role="heading">
-                  {formatCount(suggestions.length, 'regular payment')}
-                </Text>
-                <Text color="textSecondary">
-                  Add one to see it coming. Its past payments become its
-                  history.
-                </Text>
-              </View>
+              <ScreenIntro
+                title={formatCount(suggestions.length, 'regular payment')}
+                message="Add one to see it coming. Its past payments become its history."
+              />
             }
             renderItem={({ item }) => (
               <View style={styles.item}>
@@ -81,10 +76,5 @@ export function FindBillsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: spacing.xs,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
-  item: { paddingBottom: spacing.md },
+  item: { paddingTop: spacing.md },
 });

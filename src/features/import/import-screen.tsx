@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/empty-state';
+import { JobStatus } from '../../components/job-status';
 import { Screen } from '../../components/screen';
 import { useFormatter } from '../../components/use-formatter';
 import { useImportPreview } from '../../queries/import-preview';
@@ -8,7 +9,6 @@ import { useImportWrite } from '../../queries/import-write';
 import { ImportIntro } from './import-intro';
 import { explainRefusal } from './import-labels';
 import { ImportPreviewForm } from './import-preview-form';
-import { ImportProgress } from './import-progress';
 import { ImportResult } from './import-result';
 
 const TITLE = 'Import CSV';
@@ -32,8 +32,8 @@ export function ImportScreen(): ReactElement {
   if (importWrite.isPending) {
     return (
       <Screen title={TITLE}>
-        <ImportProgress
-          label="Importing"
+        <JobStatus
+          title="Importing"
           message="Everything is added together, or not at all."
           progress={importWrite.progress}
         />
@@ -47,8 +47,8 @@ export function ImportScreen(): ReactElement {
     case 'reading':
       return (
         <Screen title={TITLE}>
-          <ImportProgress
-            label="Reading your file"
+          <JobStatus
+            title="Reading your file"
             message={state.fileName}
             progress={progress ?? 0}
             onCancel={reset}

@@ -2,10 +2,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/list-row';
-import { type Option, OptionField } from '../../components/option-picker';
+import { OptionField } from '../../components/option-picker';
 import { useFormatter } from '../../components/use-formatter';
-import { LIMITS, type Schedule } from '../../lib/records';
+import type { Schedule } from '../../lib/records';
 import { useServices } from '../../stores/services-context';
+import { listDaysBeforeOptions } from './reminder-options';
 import { ReminderRow } from './reminder-row';
 import { useNotificationPermission } from './use-notification-permission';
 
@@ -29,14 +30,8 @@ export function ReminderFields({
   offersAdvanceNotice = false,
 }: ReminderFieldsProps): ReactElement {
   const { notifications } = useServices();
-  const { formatCount } = useFormatter();
+  const formatter = useFormatter();
   const { permission, requestPermission } = useNotificationPermission();
-
-  function createDaysOption(dayCount: number): Option<number> {
-    const label =
-      dayCount === 0 ? 'On the day' : `${formatCount(dayCount, 'day')} before`;
-    return { value: dayCount, label };
-  }
 
   return (
     <>
@@ -47,10 +42,7 @@ export function ReminderFields({
           if (reminderEnabled) void requestPermission();
         }}
         days={{
-          options: Array.from(
-            { length: LIMITS.reminderDaysBefore + 1 },
-            (_, dayCount) => createDaysOption(dayCount),
-          ),
+          options: listDaysBeforeOptions(formatter),
           value: value.reminderDaysBefore,
           onChange: (reminderDaysBefore) =>
             onChange({ ...value, reminderDaysBefore }),
@@ -81,7 +73,7 @@ export function ReminderFields({
               label="Extra notice"
               options={[
                 { value: null, label: 'None' },
-                ...ADVANCE_NOTICE_DAYS.map(createDaysOption),
+                ...listDaysBeforeOptions(formatter, ADVANCE_NOTICE_DAYS),
               ]}
               value={value.advanceNoticeDays}
               onChange={(advanceNoticeDays) =>

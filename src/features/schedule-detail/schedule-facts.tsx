@@ -19,6 +19,7 @@ import type { Ledger } from '../../lib/schedules/ledger';
 import { formatAnnualRate, getTotalInterest } from '../../lib/schedules/loans';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useLocale } from '../../stores/device-store';
+import { describeDaysBefore } from '../reminders/reminder-options';
 
 function LoanRows({ ledger }: { ledger: Ledger }): ReactElement {
   const { decimalSeparator } = useLocale();
@@ -62,7 +63,7 @@ function LoanRows({ ledger }: { ledger: Ledger }): ReactElement {
 }
 
 export function ScheduleFacts({ ledger }: { ledger: Ledger }): ReactElement {
-  const { formatCount, formatDate } = useFormatter();
+  const formatter = useFormatter();
   const { getCategory, getCategoryPath } = useCategoryIndex();
   const { schedule } = ledger;
   const { categoryId, reminderDaysBefore, note } = schedule;
@@ -77,7 +78,9 @@ export function ScheduleFacts({ ledger }: { ledger: Ledger }): ReactElement {
           value={
             isOneOff(schedule)
               ? 'Never'
-              : describeTerm(schedule, (date) => formatDate(date, date))
+              : describeTerm(schedule, (date) =>
+                  formatter.formatDate(date, date),
+                )
           }
         />
         <ListRow
@@ -90,11 +93,7 @@ export function ScheduleFacts({ ledger }: { ledger: Ledger }): ReactElement {
           <ListRow
             icon={Bell}
             label="Reminder"
-            value={
-              reminderDaysBefore === 0
-                ? 'On the day'
-                : `${formatCount(reminderDaysBefore, 'day')} before`
-            }
+            value={describeDaysBefore(reminderDaysBefore, formatter)}
           />
         )}
         {schedule.autopayStartDate !== null && (

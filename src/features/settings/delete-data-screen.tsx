@@ -1,14 +1,12 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { FormScreen } from '../../components/form-screen';
 import { ListGroup } from '../../components/list-group';
 import { QueryContent } from '../../components/query-content';
-import { Text } from '../../components/text';
+import { ScreenIntro } from '../../components/screen-intro';
 import { useRecordCountsQuery } from '../../queries/backups';
 import { useSettings } from '../../stores/settings-store';
-import { spacing } from '../../theme';
 import { BackUpRow } from '../backup/back-up-row';
 import { RecordCountRows } from '../backup/record-count-rows';
 import { useDeleteAllData } from './use-delete-all-data';
@@ -31,16 +29,14 @@ export function DeleteDataScreen(): ReactElement {
         />
       }
     >
-      <View style={styles.heading}>
-        <Text variant="headline" role="heading">
-          Start over
-        </Text>
-        <Text color="textSecondary">
-          {isSyncEnabled
+      <ScreenIntro
+        title="Start over"
+        message={
+          isSyncEnabled
             ? 'Dueline goes back to how it was when you installed it. You’ll choose whether your data in iCloud is deleted too.'
-            : 'Dueline goes back to how it was when you installed it. Files you saved elsewhere, and anything already in iCloud, aren’t touched.'}
-        </Text>
-      </View>
+            : 'Dueline goes back to how it was when you installed it. Files you saved elsewhere, and anything already in iCloud, aren’t touched.'
+        }
+      />
       <ListGroup>
         <BackUpRow label="Back up first" />
       </ListGroup>
@@ -57,7 +53,3 @@ export function DeleteDataScreen(): ReactElement {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, padding: spacing.xs },
-});

@@ -8,35 +8,28 @@ import { ListRow } from '../../components/list-row';
 import { OptionField } from '../../components/option-picker';
 import { SettingsBadge } from '../../components/settings-badge';
 import { useFormatter } from '../../components/use-formatter';
-import { LIMITS } from '../../lib/records';
 import { useCategoryIndexQuery } from '../../queries/category-index';
 import { useSettings, useUpdateSettings } from '../../stores/settings-store';
+import { listDaysBeforeOptions } from '../reminders/reminder-options';
 import { ThemeRow } from './theme-row';
 
 export function PreferenceRows(): ReactElement {
-  const { formatCount, formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const settings = useSettings((allSettings) => allSettings);
   const updateSettings = useUpdateSettings();
   const [isCurrencyPickerVisible, setIsCurrencyPickerVisible] = useState(false);
   const topLevelCategories = useCategoryIndexQuery().data?.categories.filter(
     ({ parentId }) => parentId === null,
   );
-  const reminderOptions = Array.from(
-    { length: LIMITS.reminderDaysBefore + 1 },
-    (_, dayCount) => ({
-      value: dayCount,
-      label:
-        dayCount === 0
-          ? 'On the day'
-          : `${formatCount(dayCount, 'day')} before`,
-    }),
-  );
 
   return (
     <>
       <ListRow
         label="Categories"
-        value={topLevelCategories && formatNumber(topLevelCategories.length)}
+        value={
+          topLevelCategories &&
+          formatter.formatNumber(topLevelCategories.length)
+        }
         leading={<SettingsBadge icon={Shapes} color="violet" />}
         onPress={() => router.push('/settings/categories')}
       />
@@ -55,7 +48,7 @@ export function PreferenceRows(): ReactElement {
       <OptionField
         label="Remind me"
         leading={<SettingsBadge icon={Bell} color="orange" />}
-        options={reminderOptions}
+        options={listDaysBeforeOptions(formatter)}
         footer="The default for new bills. Each bill keeps its own reminder."
         value={settings.reminderDefaultDays}
         onChange={(reminderDefaultDays) =>
