@@ -21,6 +21,7 @@ import {
 } from './detail-fields';
 import { DueDateField } from './due-date-field';
 import { EntryFormScreen } from './entry-form-screen';
+import { EstimateNotice } from './estimate-notice';
 import { LaterAmountNotice } from './later-amount-notice';
 import { RevisionFields } from './revision-fields';
 import { ScheduleOptionFields } from './schedule-option-fields';
@@ -82,6 +83,7 @@ export function BillEditor({
       ) : (
         <>
           <AmountFields isCurrencyLocked={hasPayments} />
+          <EstimateNotice ledger={ledger} />
           <LaterAmountNotice {...edit} />
           <ListGroup>
             <NameField />

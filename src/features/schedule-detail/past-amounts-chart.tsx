@@ -14,6 +14,8 @@ import { useToday } from '../../stores/device-store';
 import { spacing } from '../../theme';
 
 const CHART_HEIGHT = 72;
+/** With more bars, only the first and the last date fit. */
+const MAX_LABELED_BAR_COUNT = 4;
 
 /** A bar for each recent payment. Absent until there are two to compare. */
 export function PastAmountsChart({
@@ -41,6 +43,8 @@ export function PastAmountsChart({
       : `On average · lowest ${formatAmount(lowestMinor, currency)}, highest ${formatAmount(highestMinor, currency)}`;
   const backgroundColor =
     kind === 'income' ? colors.chartIncome : colors.chartExpense;
+  const isEachLabeled = bars.length <= MAX_LABELED_BAR_COUNT;
+  const labeledBars = isEachLabeled ? bars : [bars[0]!, bars[bars.length - 1]!];
   const spokenBars = bars.map(
     ({ dateLabel, amountMinor }) =>
       `${dateLabel}: ${formatAmount(amountMinor, currency)}`,
@@ -68,21 +72,28 @@ export function PastAmountsChart({
         >
           <View style={styles.bars}>
             {bars.map(({ id, amountMinor }) => (
-              <View
-                key={id}
-                style={[
-                  styles.bar,
-                  {
-                    backgroundColor,
-                    height: (amountMinor / highestMinor) * CHART_HEIGHT,
-                  },
-                ]}
-              />
+              <View key={id} style={styles.column}>
+                <View
+                  style={[
+                    styles.bar,
+                    {
+                      backgroundColor,
+                      height: (amountMinor / highestMinor) * CHART_HEIGHT,
+                    },
+                  ]}
+                />
+              </View>
             ))}
           </View>
           <View style={styles.axis}>
-            {[bars[0]!, bars[bars.length - 1]!].map(({ id, dateLabel }) => (
-              <Text key={id} variant="micro" color="textSecondary">
+            {labeledBars.map(({ id, dateLabel }) => (
+              <Text
+                key={id}
+                variant="micro"
+                color="textSecondary"
+                align="center"
+                style={isEachLabeled ? styles.column : styles.endLabel}
+              >
                 {dateLabel}
               </Text>
             ))}
@@ -99,9 +110,14 @@ const styles = StyleSheet.create({
     height: CHART_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    gap: spacing.sm,
+  },
+  column: { flex: 1, alignItems: 'center' },
+  bar: { width: '100%', maxWidth: 56, minHeight: 3, borderRadius: 6 },
+  axis: {
+    flexDirection: 'row',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  bar: { flex: 1, maxWidth: 28, minHeight: 3, borderRadius: 6 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  endLabel: { flexShrink: 1 },
 });

@@ -39,10 +39,13 @@ export function ScheduleButtons({
   }
 
   const next = findNextUnpaidOccurrence(ledger, MIN_DATE, today);
+  // During a pause the main action is Resume, unless a payment from before it is overdue.
+  const offersPayment =
+    next && (status !== 'paused' || next.state === 'overdue');
   const verb = LABELS_BY_KIND[schedule.kind].paid.toLowerCase();
   return (
     <View style={styles.buttons}>
-      {next && (
+      {offersPayment && (
         <Button
           label={isOneOff(schedule) ? `Mark ${verb}` : `Mark next ${verb}`}
           style={styles.primaryButton}
@@ -58,9 +61,9 @@ export function ScheduleButtons({
       )}
       {status === 'paused' && (
         <Button
-          variant={next ? 'secondary' : 'primary'}
+          variant={offersPayment ? 'secondary' : 'primary'}
           label="Resume"
-          style={styles.secondaryButton}
+          style={offersPayment ? styles.secondaryButton : styles.primaryButton}
           onPress={actions.resumePayments}
         />
       )}

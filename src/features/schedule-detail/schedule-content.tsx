@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { useContentInsets } from '../../components/content-insets';
 import { GroupCaption } from '../../components/list-group';
+import { ScreenIntro } from '../../components/screen-intro';
 import { SectionHeader } from '../../components/section-header';
 import { useFormatter } from '../../components/use-formatter';
 import type { ScheduleWithPayments } from '../../db/schedules';
@@ -36,11 +37,17 @@ function renderEntry({ item }: ListRenderItemInfo<HistoryEntry>): ReactElement {
   );
 }
 
+type ScheduleContentProps = ScheduleWithPayments & {
+  /** For a name that the header does not show. */
+  showsName: boolean;
+};
+
 /** The list starts as a window around the next payment, so the details under it stay within reach. */
 export function ScheduleContent({
   ledger,
   payments,
-}: ScheduleWithPayments): ReactElement {
+  showsName,
+}: ScheduleContentProps): ReactElement {
   const today = useToday();
   const { formatNumber } = useFormatter();
   const contentInsets = useContentInsets('stack');
@@ -64,6 +71,7 @@ export function ScheduleContent({
   const header = (
     <View>
       <View style={styles.summary}>
+        {showsName && <ScreenIntro title={ledger.schedule.name} />}
         <ScheduleHero ledger={ledger} />
         <ScheduleButtons ledger={ledger} />
       </View>

@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
 import { QueryContent } from '../../components/query-content';
 import { Screen } from '../../components/screen';
+import type { Schedule } from '../../lib/records';
 import { useScheduleWithPayments } from '../../queries/schedule-with-payments';
 import { ScheduleContent } from './schedule-content';
 import { ScheduleMenuButton } from './schedule-menu-button';
 import { ScheduleNotFound } from './schedule-not-found';
+
+/** A longer name does not fit between the header's buttons on the smallest phone. */
+const MAX_HEADER_NAME_LENGTH = 20;
+
+function getTypeLabel({ type, kind }: Schedule): string {
+  if (type === 'installment') return 'Plan';
+  return kind === 'income' ? 'Income' : 'Bill';
+}
 
 export function ScheduleDetailScreen({
   scheduleId,
@@ -13,10 +22,12 @@ export function ScheduleDetailScreen({
 }): ReactElement {
   const query = useScheduleWithPayments(scheduleId);
   const ledger = query.isError ? undefined : query.data?.ledger;
+  const name = ledger?.schedule.name ?? '';
+  const isNameLong = name.length > MAX_HEADER_NAME_LENGTH;
 
   return (
     <Screen
-      title={ledger?.schedule.name ?? ''}
+      title={ledger && isNameLong ? getTypeLabel(ledger.schedule) : name}
       headerRight={ledger && <ScheduleMenuButton ledger={ledger} />}
       isScrollable={false}
     >
@@ -28,7 +39,13 @@ export function ScheduleDetailScreen({
         emptyState={<ScheduleNotFound />}
       >
         {(data) =>
-          data && <ScheduleContent key={data.ledger.schedule.id} {...data} />
+          data && (
+            <ScheduleContent
+              key={data.ledger.schedule.id}
+              {...data}
+              showsName={isNameLong}
+            />
+          )
         }
       </QueryContent>
     </Screen>

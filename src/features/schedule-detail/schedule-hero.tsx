@@ -1,28 +1,24 @@
-import Archive from 'lucide-react-native/icons/archive';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { Amount } from '../../components/amount';
-import { HeroCard, HeroPill } from '../../components/hero-card';
+import { HeroCard } from '../../components/hero-card';
 import { ProgressBar } from '../../components/progress-bar';
 import { Stat, StatRow } from '../../components/stat';
 import { useFormatter } from '../../components/use-formatter';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { MIN_DATE } from '../../lib/local-date';
-import { describeTerm, isOneOff } from '../../lib/schedules/descriptions';
+import { isOneOff } from '../../lib/schedules/descriptions';
 import type { Ledger } from '../../lib/schedules/ledger';
-import { findPendingPause } from '../../lib/schedules/pauses';
 import {
   findNextUnpaidOccurrence,
   getScheduleProgress,
   getScheduleStatus,
   type ScheduleProgress,
 } from '../../lib/schedules/schedule-progress';
-import { getTermAt } from '../../lib/schedules/terms';
 import type { UnpaidTotal } from '../../lib/schedules/unpaid-totals';
 import { getYearlyAmount } from '../../lib/schedules/yearly-amount';
 import { useToday } from '../../stores/device-store';
 import { LABELS_BY_KIND } from '../entries/entry-labels';
+import { StatusPill } from './status-pill';
 
 type HeroProps = { ledger: Ledger };
 
@@ -50,36 +46,6 @@ function HeroAmount({
 
 function getPaidLabel({ schedule }: Ledger): string {
   return LABELS_BY_KIND[schedule.kind].paid;
-}
-
-/** The status when it is not plainly active, and otherwise the rule of a repeating bill. */
-function StatusPill({ ledger }: HeroProps): ReactElement | null {
-  const today = useToday();
-  const { formatDate } = useFormatter();
-  const { schedule } = ledger;
-  const status = getScheduleStatus(ledger, today);
-  const pause = findPendingPause(schedule, today);
-
-  if (status === 'archived')
-    return <HeroPill icon={Archive} label="Archived" />;
-  if (status === 'completed') {
-    const label = ledger.payments.isPaidOff ? 'Paid off' : 'Finished';
-    return <HeroPill icon={CircleCheck} label={label} />;
-  }
-  if (pause) {
-    const start =
-      status === 'paused'
-        ? 'Paused'
-        : `Pauses ${formatDate(pause.from, today)}`;
-    const end = pause.until ? formatDate(pause.until, today) : 'you resume';
-    return <HeroPill icon={CirclePause} label={`${start} until ${end}`} />;
-  }
-  if (schedule.type === 'installment' || isOneOff(schedule)) return null;
-
-  const next = findNextUnpaidOccurrence(ledger, today, today);
-  const term = getTermAt(schedule, next?.occurrenceDate ?? today);
-  const rule = describeTerm(term, (date) => formatDate(date, date));
-  return <HeroPill icon={Repeat} label={rule} />;
 }
 
 function PaidHero({ ledger }: HeroProps): ReactElement {
@@ -138,6 +104,31 @@ function OpenEndedHero({ ledger }: HeroProps): ReactElement {
   );
 }
 
+function CompletedHero({
+  ledger,
+  paidMinor,
+  paidCount,
+}: HeroProps &
+  Pick<ScheduleProgress, 'paidMinor' | 'paidCount'>): ReactElement {
+  const paidLabel = getPaidLabel(ledger);
+  return (
+    <HeroCard
+      label={`${paidLabel} in all`}
+      amount={
+        <HeroAmount ledger={ledger} variant="hero" amountMinor={paidMinor} />
+      }
+    >
+      <ProgressBar
+        isOnHero
+        label="Nothing remaining"
+        progress={1}
+        segments={{ paid: paidCount, total: paidCount }}
+      />
+      <StatusPill ledger={ledger} />
+    </HeroCard>
+  );
+}
+
 function FiniteHero({
   ledger,
   paidMinor,
@@ -147,10 +138,10 @@ function FiniteHero({
 }: HeroProps & ScheduleProgress & { remaining: UnpaidTotal }): ReactElement {
   const today = useToday();
   const { formatDate } = useFormatter();
+  const lastDateLabel = useIsNarrowWindow() ? 'Ends' : 'Last payment';
   const totalMinor = paidMinor + remaining.amountMinor;
   const totalCount = paidCount + remaining.count;
   const paidLabel = getPaidLabel(ledger);
-  const isPlanned = remaining.count > 0;
 
   return (
     <HeroCard
@@ -160,7 +151,7 @@ function FiniteHero({
           ledger={ledger}
           variant="hero"
           amountMinor={remaining.amountMinor}
-          isPlanned={isPlanned}
+          isPlanned
         />
       }
     >
@@ -175,16 +166,12 @@ function FiniteHero({
           <HeroAmount ledger={ledger} amountMinor={paidMinor} />
         </Stat>
         <Stat isOnHero label="Total">
-          <HeroAmount
-            ledger={ledger}
-            amountMinor={totalMinor}
-            isPlanned={isPlanned}
-          />
+          <HeroAmount ledger={ledger} amountMinor={totalMinor} isPlanned />
         </Stat>
         {lastDueDate && (
           <Stat
             isOnHero
-            label={isOneOff(ledger.schedule) ? 'Due' : 'Last payment'}
+            label={isOneOff(ledger.schedule) ? 'Due' : lastDateLabel}
           >
             {formatDate(lastDueDate, today)}
           </Stat>
@@ -201,6 +188,8 @@ export function ScheduleHero({ ledger }: HeroProps): ReactElement {
   // An archived plan was stopped, not repaid, so a full progress bar would mislead.
   if (ledger.schedule.status === 'archived')
     return <PaidHero ledger={ledger} />;
+  if (getScheduleStatus(ledger, today) === 'completed')
+    return <CompletedHero ledger={ledger} {...progress} />;
   return remaining ? (
     <FiniteHero ledger={ledger} remaining={remaining} {...progress} />
   ) : (

@@ -40,6 +40,12 @@ function openRisingRent() {
   );
 }
 
+it('names the estimate that replaces the amount of a varying bill', async () => {
+  await openBill({ isAmountEstimated: true }, { paidCount: 1 });
+
+  expect(screen.getByText('Planned at ~$1,200.00')).toBeVisible();
+});
+
 describe('changing the amount', () => {
   const overdueBill = { amountMinor: 3000, startDate: '2026-12-05' };
 

@@ -3,7 +3,7 @@ import { updateSchedule } from '../../../db/schedules';
 import { getScheduleRoute } from '../../../lib/routes';
 import { press } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
-import { getButton } from '../../support/row-queries';
+import { getButton, queryButton } from '../../support/row-queries';
 import { renderScheduleRoute } from '../../support/render-schedule';
 import {
   addBill,
@@ -37,6 +37,38 @@ it('shows what is paid and remaining of a plan', async () => {
   for (const text of ['$562.50', '$337.50', '$900.00', 'May 13']) {
     expect(screen.getByText(text)).toBeVisible();
   }
+});
+
+it('leads with the paid total of a finished plan', async () => {
+  await openDetail(async (database) => {
+    const id = await addPlan(
+      database,
+      { startDate: '2026-10-13' },
+      { paidCount: 2 },
+    );
+    await payOccurrence(database, id, '2026-12-13');
+    return id;
+  });
+
+  expect(screen.getByText('Paid in all')).toBeVisible();
+  expect(screen.getByText('$100.00')).toBeVisible();
+});
+
+it('shows a name that is too long for the header in full', async () => {
+  const name = 'Homeowners association quarterly maintenance and reserve fee';
+  await openDetail((database) => addBill(database, { name }));
+
+  expect(screen.getByRole('heading', { name })).toBeVisible();
+});
+
+it.each([
+  ['2027-01-01', false],
+  ['2027-01-05', true],
+])('paused from %s, offers "Mark next paid": %s', async (from, isOffered) => {
+  const pauses = [{ from, until: '2027-04-01' }];
+  await openDetail((database) => addBill(database, { pauses }));
+
+  expect(queryButton('Mark next paid') !== null).toBe(isOffered);
 });
 
 it('shows the yearly cost of an open-ended bill, without what is overdue', async () => {
