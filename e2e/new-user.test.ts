@@ -100,7 +100,6 @@ async function addPlans(driver: Driver): Promise<void> {
   const { tap, enterText } = driver;
   await startPlan(driver, 'Headphones');
   await enterText('Total amount', '200');
-  await tap('Interval');
   await tap('Pay in 4');
   await enterText('Payments already made', '1');
   await tap('Save plan');

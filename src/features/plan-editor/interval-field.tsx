@@ -1,12 +1,12 @@
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { type ReactElement, useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { type Option, OptionField } from '../../components/option-picker';
 import {
   type CadenceInput,
   createCadenceInput,
 } from '../../lib/forms/cadence-input';
-import { pickChangedFields } from '../../lib/forms/changed-fields';
+import { hasFields, pickChangedFields } from '../../lib/forms/changed-fields';
 import type { PlanInput } from '../../lib/forms/plan-input';
 import type { LocalDate } from '../../lib/local-date';
 import { CadenceFields } from '../schedule-fields/cadence-fields';
@@ -18,25 +18,20 @@ const CADENCE_BY_PRESET = {
 };
 
 type CadencePreset = keyof typeof CADENCE_BY_PRESET;
-type IntervalChoice = CadencePreset | 'payInFour' | 'custom';
+type IntervalChoice = CadencePreset | 'custom';
 
 const OPTIONS: Option<IntervalChoice>[] = [
   { value: 'monthly', label: 'Monthly' },
   { value: 'biweekly', label: 'Every 2 weeks' },
   { value: 'weekly', label: 'Weekly' },
-  {
-    value: 'payInFour',
-    label: 'Pay in 4',
-    subtitle: '4 payments, every 2 weeks',
-  },
   { value: 'custom', label: 'Custom' },
 ];
 
 function findPreset(cadence: CadenceInput): CadencePreset | undefined {
-  return (Object.keys(CADENCE_BY_PRESET) as CadencePreset[]).find((preset) => {
-    const changedFields = pickChangedFields(CADENCE_BY_PRESET[preset], cadence);
-    return Object.keys(changedFields).length === 0;
-  });
+  return (Object.keys(CADENCE_BY_PRESET) as CadencePreset[]).find(
+    (preset) =>
+      !hasFields(pickChangedFields(CADENCE_BY_PRESET[preset], cadence)),
+  );
 }
 
 /** A `ListGroup` row with the common intervals. "Custom" adds the rows of a full cadence under it. */
@@ -45,7 +40,6 @@ export function IntervalField({
 }: {
   startDate: LocalDate;
 }): ReactElement {
-  const { setValue } = useFormContext<PlanInput>();
   const { field, formState } = useController<PlanInput, 'terms.cadence'>({
     name: 'terms.cadence',
   });
@@ -54,12 +48,7 @@ export function IntervalField({
 
   function selectInterval(choice: IntervalChoice): void {
     setIsCustom(choice === 'custom');
-    if (choice === 'payInFour') {
-      field.onChange(CADENCE_BY_PRESET.biweekly);
-      setValue('terms.paymentCount', '4', { shouldDirty: true });
-    } else if (choice !== 'custom') {
-      field.onChange(CADENCE_BY_PRESET[choice]);
-    }
+    if (choice !== 'custom') field.onChange(CADENCE_BY_PRESET[choice]);
   }
 
   return (

@@ -19,6 +19,7 @@ import { PlanNameField, PlanOptions } from './detail-fields';
 import { IntervalField } from './interval-field';
 import { AnnualRateField, DownPaymentField } from './loan-fields';
 import { PlanPreview, PreviewHint } from './plan-preview';
+import { PresetChips } from './preset-chips';
 import {
   DueDateField,
   PaidCountField,
@@ -98,8 +99,14 @@ export function NewPlanForm({
         />
         <ListGroup>
           <PlanNameField />
-          {amountMode === 'price' && <AnnualRateField />}
+          {amountMode === 'price' && (
+            <>
+              <DownPaymentField currency={currency} />
+              <AnnualRateField />
+            </>
+          )}
           <PaymentCountField />
+          {!isLoan && <PresetChips />}
           <PaidCountField paymentCountText={termsInput.paymentCount} />
           <DueDateField
             label={
@@ -108,7 +115,7 @@ export function NewPlanForm({
             quickDates={quickDates}
           />
           <IntervalField startDate={termsInput.date} />
-          {isLoan && <DownPaymentField currency={currency} />}
+          {amountMode === 'payment' && <DownPaymentField currency={currency} />}
         </ListGroup>
         {terms ? (
           <PlanPreview

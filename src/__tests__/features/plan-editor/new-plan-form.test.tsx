@@ -78,8 +78,7 @@ it('offers past payments when past dates are left unpaid', async () => {
 it('has a preset for 4 payments every 2 weeks', async () => {
   const app = await openEditor();
 
-  await press(/^Interval/);
-  await press(/^Pay in 4/, 'radio');
+  await press('Pay in 4', 'radio');
   await press('Save plan');
 
   const { id } = await readOnlyPlan(app);
@@ -89,6 +88,14 @@ it('has a preset for 4 payments every 2 weeks', async () => {
     ['2027-02-17', 2500],
     ['2027-03-03', 2500],
   ]);
+});
+
+it('selects the preset that the terms match', async () => {
+  await openEditor();
+
+  await enterText('Number of payments', '12');
+
+  expect(screen.getByRole('radio', { name: '12 months' })).toBeChecked();
 });
 
 it('previews a long plan by its first and last payments, and lists all on request', async () => {
