@@ -20,7 +20,22 @@ type ImportResultProps = {
   onUndo: () => void;
 };
 
-// Both links replace this screen: once payments are linked or edited, its Undo would revert only a part.
+const NEXT_STEPS = {
+  schedules: {
+    title: 'Your bills are planned',
+    message: 'They now appear in your timeline from their next due dates.',
+    buttonLabel: 'View all bills',
+    route: ALL_BILLS_ROUTE,
+  },
+  payments: {
+    title: 'Next, plan what’s ahead',
+    message:
+      'Dueline can spot the regular payments in your history and turn each into a bill.',
+    buttonLabel: 'Find my bills',
+    route: FIND_BILLS_ROUTE,
+  },
+};
+
 export function ImportResult({
   title,
   plan,
@@ -28,8 +43,29 @@ export function ImportResult({
   onUndo,
 }: ImportResultProps): ReactElement {
   const hasRecords = countPlannedRecords(plan) > 0;
-  const footer = (
-    <>
+  const { buttonLabel, route, ...explanation } =
+    NEXT_STEPS[plan.schedules.length > 0 ? 'schedules' : 'payments'];
+
+  return (
+    <FormScreen
+      title={title}
+      headerRight={<Button variant="text" label="Done" onPress={closeScreen} />}
+      footer={
+        <Button
+          label={buttonLabel}
+          isDisabled={isUndoing}
+          // Replaces this screen: once payments are linked or edited, its Undo would revert only a part.
+          onPress={() => router.replace(route)}
+        />
+      }
+    >
+      {hasRecords && <PlanSummary label="Imported" plan={plan} />}
+      <NoticeCard
+        icon={CalendarSearch}
+        color={accentColors.teal}
+        {...explanation}
+      />
+      <PlanNotes plan={plan} />
       {hasRecords && (
         <Button
           variant="text"
@@ -39,41 +75,6 @@ export function ImportResult({
           onPress={onUndo}
         />
       )}
-      <Button variant="secondary" label="Done" onPress={closeScreen} />
-    </>
-  );
-
-  return (
-    <FormScreen title={title} footer={footer}>
-      {hasRecords && <PlanSummary label="Imported" plan={plan} />}
-      {plan.schedules.length > 0 ? (
-        <NoticeCard
-          icon={CalendarSearch}
-          color={accentColors.teal}
-          title="Your bills are planned"
-          message="They now appear in your timeline from their next due dates."
-        >
-          <Button
-            label="View all bills"
-            isDisabled={isUndoing}
-            onPress={() => router.replace(ALL_BILLS_ROUTE)}
-          />
-        </NoticeCard>
-      ) : (
-        <NoticeCard
-          icon={CalendarSearch}
-          color={accentColors.teal}
-          title="Next, plan what’s ahead"
-          message="Dueline can spot the regular payments in your history and turn each into a bill."
-        >
-          <Button
-            label="Find my bills"
-            isDisabled={isUndoing}
-            onPress={() => router.replace(FIND_BILLS_ROUTE)}
-          />
-        </NoticeCard>
-      )}
-      <PlanNotes plan={plan} />
     </FormScreen>
   );
 }
