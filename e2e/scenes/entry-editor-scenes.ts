@@ -10,6 +10,9 @@ export const ENTRY_EDITOR_SCENES: Scene[] = [
       await capture('invalid');
       await enterText('Amount', '1200');
       await tap('Rent');
+      await tap('Category');
+      await capture('category');
+      await tap('Housing');
       await tap('Reminder');
       await capture('monthly');
       await tap(/^Remind me/);

@@ -4,7 +4,7 @@ export const SCHEDULE_SCENES: Scene[] = [
   {
     name: 'schedule-bills',
     options: { url: '/bills', data: 'sample' },
-    async run({ tap, scrollBy, capture }) {
+    async run({ tap, scrollBy, waitForText, capture }) {
       await capture('list');
       await tap('Electricity');
       await capture('overdue');
@@ -25,6 +25,10 @@ export const SCHEDULE_SCENES: Scene[] = [
       await capture('list-end');
       await tap('Swimming lessons');
       await capture('paused');
+      await tap('More');
+      await tap('Archive');
+      await waitForText(/^Archived$/);
+      await capture('archived');
       await tap('Back');
       await tap('Sofa');
       await capture('finished');

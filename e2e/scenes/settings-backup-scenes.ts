@@ -6,7 +6,7 @@ export const BACKUP_SCENES: Scene[] = [
     name: 'settings-backup',
     options: { data: 'sample', url: '/settings' },
     async run(driver) {
-      const { capture, pickFile, tap, waitForText } = driver;
+      const { capture, pickFile, reloadAt, tap, waitForText } = driver;
       await tap('Back up and restore');
       await waitForText('None yet');
       await capture('empty');
@@ -32,6 +32,13 @@ export const BACKUP_SCENES: Scene[] = [
       await capture('delete');
       await tap('Delete all data');
       await capture('delete-confirmation');
+
+      await reloadAt('/settings/restore?writes=hang');
+      await pickFile('Choose a file', 'backup.jsonl', backup);
+      await tap('Restore this backup');
+      await tap('Restore');
+      await waitForText('Keep Dueline open');
+      await capture('restoring');
     },
   },
 ];

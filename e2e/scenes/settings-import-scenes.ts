@@ -24,7 +24,7 @@ export const IMPORT_SCENES: Scene[] = [
   {
     name: 'settings-import',
     options: { url: '/find-bills' },
-    async run({ capture, pickFile, scrollBy, tap, waitForText }) {
+    async run({ capture, pickFile, reloadAt, scrollBy, tap, waitForText }) {
       await waitForText('Nothing to search yet');
       await capture('find-bills-empty');
       await tap('Import CSV');
@@ -58,6 +58,16 @@ export const IMPORT_SCENES: Scene[] = [
       await tap('Add Rent');
       await waitForText(/^Added$/);
       await capture('find-bills');
+
+      await reloadAt('/import?writes=hang');
+      await pickFile(
+        'Choose a file',
+        'gym.csv',
+        'Date,Name,Amount\n2026-11-30,Gym,-30.00',
+      );
+      await tap('Import 1 payment');
+      await waitForText(/^Importing$/);
+      await capture('importing');
     },
   },
 ];
