@@ -71,7 +71,7 @@ export function EntryFormScreen({
           <Button
             label="Save"
             isBusy={submission.isBusy}
-            onPress={submission.submit}
+            onPress={submission.submitForm}
           />
         }
       >

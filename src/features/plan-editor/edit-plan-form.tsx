@@ -70,7 +70,7 @@ export function EditPlanForm(props: SavedPlan): ReactElement {
     createSchema,
   );
   const { write } = useWrite();
-  const { submit, isBusy } = useEditorSubmit(form, saveEdit);
+  const { submitForm, isBusy } = useEditorSubmit(form, saveEdit);
   const changedTerms = pickChangedFields(initialInput.terms, termsInput);
   const changesDates = 'date' in changedTerms || 'cadence' in changedTerms;
 
@@ -119,7 +119,9 @@ export function EditPlanForm(props: SavedPlan): ReactElement {
     <FormProvider {...form}>
       <FormScreen
         title="Edit plan"
-        footer={<Button label="Save plan" isBusy={isBusy} onPress={submit} />}
+        footer={
+          <Button label="Save plan" isBusy={isBusy} onPress={submitForm} />
+        }
       >
         {canChangeTerms(ledger) ? (
           termsContent

@@ -47,7 +47,7 @@ export function NewPlanForm({
     initialInput,
     createNewPlanSchema,
   );
-  const { submit, isBusy } = useEditorSubmit(form, useSaveNewPlan(origin));
+  const { submitForm, isBusy } = useEditorSubmit(form, useSaveNewPlan(origin));
   const { amountMode, currency } = termsInput;
   const { kind } = initialInput.details;
   const isLoan = amountMode !== 'total';
@@ -83,7 +83,9 @@ export function NewPlanForm({
       <FormScreen
         title={isLoan ? 'Loan' : 'Installment plan'}
         headerRight={loanButton}
-        footer={<Button label="Save plan" isBusy={isBusy} onPress={submit} />}
+        footer={
+          <Button label="Save plan" isBusy={isBusy} onPress={submitForm} />
+        }
       >
         {isLoan && (
           <SegmentedControl

@@ -16,15 +16,15 @@ import type { Services } from '../../services/services';
 
 export type SystemPublisher = {
   /** Resolves with false when a step failed; the other steps still run. Calls must not overlap. */
-  publish(isPrivate: boolean): Promise<boolean>;
-  /** Makes the next `publish` write even what has not changed. */
-  invalidate(): void;
+  publishState(isPrivate: boolean): Promise<boolean>;
+  /** Makes the next `publishState` write even what has not changed. */
+  invalidateCache(): void;
 };
 
 type PublishStep = {
-  update(isPrivate: boolean): Promise<void>;
-  /** Removes everything that `update` manages, without reading the database. */
-  clear(): Promise<void>;
+  updateState(isPrivate: boolean): Promise<void>;
+  /** Removes everything that `updateState` manages, without reading the database. */
+  clearState(): Promise<void>;
 };
 
 /** Resolves with whether the update succeeded. */
@@ -33,11 +33,11 @@ async function runStep(
   isPrivate: boolean,
 ): Promise<boolean> {
   try {
-    await step.update(isPrivate);
+    await step.updateState(isPrivate);
     return true;
   } catch {
     // What was published before Privacy mode was switched on contains amounts.
-    if (isPrivate) await step.clear().catch(() => undefined);
+    if (isPrivate) await step.clearState().catch(() => undefined);
     return false;
   }
 }
@@ -98,20 +98,23 @@ export function createSystemPublisher(
 
   const steps: PublishStep[] = [
     {
-      update: updateSnapshot,
-      clear: async () => writeSnapshot(EMPTY_WIDGET_SNAPSHOT),
+      updateState: updateSnapshot,
+      clearState: async () => writeSnapshot(EMPTY_WIDGET_SNAPSHOT),
     },
-    { update: updateScheduled, clear: () => schedulePlan([]) },
-    { update: updateDelivered, clear: () => notifications.clearDelivered() },
+    { updateState: updateScheduled, clearState: () => schedulePlan([]) },
+    {
+      updateState: updateDelivered,
+      clearState: () => notifications.clearDelivered(),
+    },
   ];
 
   return {
-    async publish(isPrivate) {
+    async publishState(isPrivate) {
       const results: boolean[] = [];
       for (const step of steps) results.push(await runStep(step, isPrivate));
       return results.every(Boolean);
     },
-    invalidate() {
+    invalidateCache() {
       snapshotJson = null;
       planJson = null;
     },

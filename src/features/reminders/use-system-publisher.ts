@@ -30,7 +30,7 @@ export function useSystemPublisher(): void {
     async function publish(): Promise<void> {
       clearTimeout(retryTimer);
       const { quickEntryPrivate } = settingsStore.getState().settings;
-      const isPublished = await publisher.publish(quickEntryPrivate);
+      const isPublished = await publisher.publishState(quickEntryPrivate);
       if (!isPublished && isMounted)
         retryTimer = setTimeout(requestPublish, RETRY_DELAY_MILLISECONDS);
     }
@@ -57,7 +57,7 @@ export function useSystemPublisher(): void {
       services.appState.subscribe((status) => {
         if (status !== 'active') return task.flush();
         // The notification permission may have changed meanwhile.
-        publisher.invalidate();
+        publisher.invalidateCache();
         requestPublish();
       }),
     ];

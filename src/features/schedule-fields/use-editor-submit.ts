@@ -21,7 +21,7 @@ const FOCUSED_FIELD_PATHS = [
 export type SaveResult = { ok: boolean; navigate?: () => void };
 
 export type EditorSubmission = {
-  submit: () => void;
+  submitForm: () => void;
   isBusy: boolean;
   /** Closes the editor without asking about its changes. */
   leaveScreen: () => void;
@@ -58,7 +58,7 @@ export function useEditorSubmit<Values extends FieldValues, Output>(
   }
 
   return {
-    submit: () => void form.handleSubmit(saveAndLeave, reportErrors)(),
+    submitForm: () => void form.handleSubmit(saveAndLeave, reportErrors)(),
     isBusy: isSubmitting || isSaved,
     leaveScreen,
   };

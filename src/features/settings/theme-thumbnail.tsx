@@ -8,9 +8,9 @@ const WIDTH = 74;
 const HEIGHT = 140;
 
 /** Overview in miniature: a title, the hero card, a paid row, two planned rows and the tab bar. */
-function OverviewSketch({ colors }: { colors: ThemeColors }): ReactElement {
+function OverviewMiniature({ colors }: { colors: ThemeColors }): ReactElement {
   return (
-    <View style={[styles.sketch, { backgroundColor: colors.background }]}>
+    <View style={[styles.miniature, { backgroundColor: colors.background }]}>
       <View style={[styles.title, { backgroundColor: colors.text }]} />
       <View style={[styles.hero, { backgroundColor: colors.hero }]}>
         <View
@@ -38,10 +38,12 @@ export function ThemeThumbnail({
   const { colors } = useTheme();
   return (
     <View style={[styles.frame, { borderColor: colors.outline }]}>
-      <OverviewSketch colors={theme === 'light' ? lightColors : darkColors} />
+      <OverviewMiniature
+        colors={theme === 'light' ? lightColors : darkColors}
+      />
       {theme === 'system' && (
         <View style={styles.leftHalf}>
-          <OverviewSketch colors={lightColors} />
+          <OverviewMiniature colors={lightColors} />
         </View>
       )}
     </View>
@@ -51,7 +53,7 @@ export function ThemeThumbnail({
 const styles = StyleSheet.create({
   frame: { borderWidth: 1, borderRadius: 16, overflow: 'hidden' },
   leftHalf: { position: 'absolute', width: WIDTH / 2, overflow: 'hidden' },
-  sketch: { width: WIDTH, height: HEIGHT, padding: 8, gap: 4 },
+  miniature: { width: WIDTH, height: HEIGHT, padding: 8, gap: 4 },
   title: { width: 24, height: 5, marginVertical: 3, borderRadius: 3 },
   hero: { height: 36, justifyContent: 'flex-end', padding: 7, borderRadius: 8 },
   progress: { width: 28, height: 3, borderRadius: 2 },
