@@ -160,6 +160,11 @@ test('a new user enters a household and follows it for three months', (context) 
       },
     );
 
+    await context.test('All bills averages the pay over a year', async () => {
+      // 26 × 2,000 / 12
+      await waitForText('$4,333.33');
+    });
+
     await context.test('January leaves out what is already paid', async () => {
       await tap('Back');
       // 40 + 9.99 + 15.99 + 50 + 412.37

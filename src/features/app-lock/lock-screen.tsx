@@ -20,7 +20,12 @@ export function LockScreen(): ReactElement {
   return (
     <PrivacyOverlay>
       <View style={[contentColumnStyle, styles.footer, { bottom }]}>
-        <Text role="alert" color="onHeroSecondary" align="center">
+        <Text
+          role="alert"
+          variant="control"
+          color="onHeroSecondary"
+          align="center"
+        >
           {hasFailed
             ? 'That didn’t work. Try again, or use your passcode.'
             : 'Your bills are locked.'}

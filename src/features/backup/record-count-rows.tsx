@@ -5,6 +5,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/list-row';
 import { useFormatter } from '../../components/use-formatter';
+import { useIsLargeText } from '../../components/use-is-large-text';
 import type { RecordCounts } from '../../lib/backup-format';
 
 const ROWS = [
@@ -30,6 +31,8 @@ export function RecordCountRows({
   currentCounts,
 }: RecordCountRowsProps): ReactElement {
   const { formatNumber } = useFormatter();
+  // With large text the two counts are stacked, so the second needs a name.
+  const valueSuffix = useIsLargeText() && currentCounts ? ' in the backup' : '';
   return (
     <>
       {ROWS.map(({ recordType, label, icon }) => (
@@ -41,7 +44,7 @@ export function RecordCountRows({
             currentCounts &&
             `You have ${formatNumber(currentCounts[recordType])} now`
           }
-          value={formatNumber(counts[recordType])}
+          value={formatNumber(counts[recordType]) + valueSuffix}
         />
       ))}
     </>

@@ -36,7 +36,8 @@ export function DatesPreview({
 
   const dates = occurrences
     .slice(0, DATE_COUNT)
-    .map(({ date }) => formatDate(date, today));
+    // A line wraps between dates, never within one.
+    .map(({ date }) => formatDate(date, today).replace(/ /g, '\u00a0'));
   // A date with a year has a comma of its own.
   const text = dates.join(
     dates.some((date) => date.includes(',')) ? ' · ' : ', ',

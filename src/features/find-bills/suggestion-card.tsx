@@ -8,6 +8,7 @@ import { Card } from '../../components/card';
 import { EntryRow } from '../../components/entry-row';
 import { Text } from '../../components/text';
 import { useFormatter } from '../../components/use-formatter';
+import { useIsLargeText } from '../../components/use-is-large-text';
 import { useTheme } from '../../components/use-theme';
 import type { ScheduleSuggestion } from '../../lib/recurring-detection';
 import { getScheduleRoute } from '../../lib/routes';
@@ -25,6 +26,7 @@ export function SuggestionCard({
   const { fields, payments, missedDates, nextDate } = suggestion;
   const { colors } = useTheme();
   const { formatCount, formatDate, formatShortMonthYear } = useFormatter();
+  const isStacked = useIsLargeText();
   const today = useToday();
   const category = useCategoryIndex().getCategory(fields.categoryId);
   const { scheduleId, acceptSuggestion } = useSuggestionAcceptance(suggestion);
@@ -44,7 +46,10 @@ export function SuggestionCard({
         amount={{ ...fields, isEstimate: fields.isAmountEstimated }}
       />
       <View style={[styles.footer, { borderColor: colors.border }]}>
-        <View accessible style={styles.history}>
+        <View
+          accessible
+          style={[styles.history, isStacked && styles.stackedHistory]}
+        >
           <Text variant="caption">
             {nextDate < today ? 'Was' : 'Next'}{' '}
             {fields.kind === 'income' ? 'expected' : 'due'}{' '}
@@ -97,4 +102,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   history: { flexGrow: 1, flexBasis: 120, gap: spacing.xxs },
+  stackedHistory: { flexBasis: '100%' },
 });

@@ -19,7 +19,7 @@ export const SOURCE_LABELS: Record<ImportSource, string> = {
   dime: 'Dime export',
   ivy: 'Ivy export',
   wallos: 'Wallos export',
-  generic: 'Bank or spreadsheet file',
+  generic: 'CSV file',
 };
 
 export const DATE_ORDER_LABELS = {

@@ -7,6 +7,7 @@ import { Checkbox } from '../../components/checkbox';
 import { RowError } from '../../components/field-error';
 import { RowSeparator } from '../../components/list-group';
 import { useFormatter } from '../../components/use-formatter';
+import { useIsLargeText } from '../../components/use-is-large-text';
 import type { Occurrence } from '../../lib/schedules/occurrences';
 import { useLocale } from '../../stores/device-store';
 import { spacing } from '../../theme';
@@ -21,6 +22,7 @@ export function PastPaymentRow({
   const { decimalSeparator } = useLocale();
   const { describeAmountError, formatAmountInput, formatDateWithYear } =
     useFormatter();
+  const isStacked = useIsLargeText();
   const { occurrenceDate, amountMinor } = occurrence;
   const { currency } = occurrence.schedule;
   const { setChecked, setAmountText, endEditing } = store.getState();
@@ -43,12 +45,14 @@ export function PastPaymentRow({
   return (
     <View>
       <RowSeparator />
-      <View style={styles.row}>
+      <View
+        style={[styles.row, isStacked ? styles.stackedRow : styles.inlineRow]}
+      >
         <Checkbox
           label={dateLabel}
           isChecked={isChecked}
           onChange={(value) => setChecked([occurrenceDate], value)}
-          style={styles.checkbox}
+          style={isStacked ? styles.stackedCheckbox : styles.inlineCheckbox}
         />
         <InlineAmountInput
           label={`Amount for ${dateLabel}`}
@@ -67,11 +71,12 @@ export function PastPaymentRow({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.row,
   },
-  checkbox: { flex: 1 },
+  inlineRow: { flexDirection: 'row', alignItems: 'center' },
+  inlineCheckbox: { flex: 1 },
+  stackedRow: { alignItems: 'flex-end', paddingBottom: spacing.md },
+  stackedCheckbox: { alignSelf: 'stretch' },
 });

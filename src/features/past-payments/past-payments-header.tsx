@@ -5,6 +5,7 @@ import { Button } from '../../components/button';
 import { EntryRow } from '../../components/entry-row';
 import { GroupCaption } from '../../components/list-group';
 import { useFormatter } from '../../components/use-formatter';
+import { useIsLargeText } from '../../components/use-is-large-text';
 import { describeFrequency, isOneOff } from '../../lib/schedules/descriptions';
 import type { Ledger } from '../../lib/schedules/ledger';
 import type { PastPaymentBatch } from '../../lib/schedules/past-payments';
@@ -27,12 +28,20 @@ export function PastPaymentsHeader({
 }: PastPaymentsHeaderProps): ReactElement {
   const { formatDateWithYear, formatNumber } = useFormatter();
   const { getCategory } = useCategoryIndex();
+  const isStacked = useIsLargeText();
   const dates = occurrences.map(({ occurrenceDate }) => occurrenceDate);
   const isAnyChecked = useStore(store, ({ uncheckedDates }) =>
     dates.some((date) => !uncheckedDates.has(date)),
   );
   const firstDate = formatDateWithYear(getSeriesDate(series, 0));
   const verb = LABELS_BY_KIND[schedule.kind].paid.toLowerCase();
+  const selectionButton = (
+    <Button
+      variant="text"
+      label={isAnyChecked ? 'Clear all' : 'Select all'}
+      onPress={() => store.getState().setChecked(dates, !isAnyChecked)}
+    />
+  );
 
   return (
     <View style={styles.header}>
@@ -45,13 +54,7 @@ export function PastPaymentsHeader({
             ? `Once, on ${firstDate}`
             : `${describeFrequency(schedule)} since ${firstDate}`
         }
-        trailing={
-          <Button
-            variant="text"
-            label={isAnyChecked ? 'Clear all' : 'Select all'}
-            onPress={() => store.getState().setChecked(dates, !isAnyChecked)}
-          />
-        }
+        trailing={isStacked ? undefined : selectionButton}
       />
       <GroupCaption>
         {`Tick the ones you’ve ${verb}. Tap an amount to change it.`}
@@ -61,6 +64,7 @@ export function PastPaymentsHeader({
           {`These are the oldest ${formatNumber(occurrences.length)}. You can add the other ${formatNumber(remainingCount)} afterwards.`}
         </GroupCaption>
       )}
+      {isStacked && selectionButton}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { InlineAmountInput } from '../../components/amount-input';
 import { Input } from '../../components/input';
 import { ListRow } from '../../components/list-row';
+import { useIsLargeText } from '../../components/use-is-large-text';
 import { useTheme } from '../../components/use-theme';
 import type { CurrencyCode } from '../../lib/currencies';
 import { fonts, radii, sizes, spacing } from '../../theme';
@@ -43,6 +44,7 @@ export function AnnualRateField(): ReactElement {
   const { value, onChange, error, inputRef } = usePlanField(
     'terms.annualRateText',
   );
+  const width = useIsLargeText() ? 168 : 104;
   const borderColor = error ? colors.danger : colors.background;
   return (
     <ListRow
@@ -61,7 +63,7 @@ export function AnnualRateField(): ReactElement {
           onChangeText={onChange}
           style={[
             styles.rateInput,
-            { backgroundColor: colors.background, borderColor },
+            { backgroundColor: colors.background, borderColor, width },
           ]}
         />
       }
@@ -71,7 +73,6 @@ export function AnnualRateField(): ReactElement {
 
 const styles = StyleSheet.create({
   rateInput: {
-    width: 104,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderWidth: 1,

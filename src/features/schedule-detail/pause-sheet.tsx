@@ -8,15 +8,10 @@ import { ListGroup } from '../../components/list-group';
 import { SwitchRow } from '../../components/switch';
 import { useFormatter } from '../../components/use-formatter';
 import { pauseSchedule } from '../../db/schedules';
-import {
-  addDays,
-  addMonths,
-  getLaterDate,
-  type LocalDate,
-} from '../../lib/local-date';
+import { addDays, addMonths, type LocalDate } from '../../lib/local-date';
 import type { Pause, Schedule } from '../../lib/records';
-import type { Ledger } from '../../lib/schedules/ledger';
-import { applyPause, getEarliestPauseDate } from '../../lib/schedules/pauses';
+import { getEarliestChangeDate, type Ledger } from '../../lib/schedules/ledger';
+import { applyPause, getDefaultPauseDate } from '../../lib/schedules/pauses';
 import {
   buildSeries,
   countSeriesDatesBefore,
@@ -32,12 +27,12 @@ function PauseForm({ ledger }: { ledger: Ledger }): ReactElement {
   const today = useToday();
   const { formatCount, formatDate } = useFormatter();
   const { write, isPending } = useWrite();
-  const earliestDate = getEarliestPauseDate(ledger);
+  const earliestDate = getEarliestChangeDate(ledger);
   // Until a start is selected it follows `today`, which changes while the sheet is open.
   const [selectedFrom, setSelectedFrom] = useState<LocalDate | null>(null);
   const [until, setUntil] = useState<LocalDate | null>(null);
   const pause: Pause = {
-    from: selectedFrom ?? getLaterDate(today, earliestDate),
+    from: selectedFrom ?? getDefaultPauseDate(ledger, today),
     until,
   };
   const result = applyPause(ledger, pause);

@@ -53,7 +53,7 @@ export function ThemeRow(): ReactElement {
                 style={styles.option}
               >
                 <ThemeThumbnail theme={theme} />
-                <Text variant="label" align="center">
+                <Text variant="control" align="center">
                   {LABEL_BY_THEME[theme]}
                 </Text>
                 <CheckCircle isChecked={theme === selectedTheme} />
