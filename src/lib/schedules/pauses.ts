@@ -42,8 +42,6 @@ function endPause(pauses: Pause[], pause: Pause, date: LocalDate): Pause[] {
     .filter(({ from, until }) => until === null || from < until);
 }
 
-export { getEarliestChangeDate as getEarliestPauseDate };
-
 /** Today, or later when that would remove a settled occurrence or an overdue one that is shown early. */
 export function getDefaultPauseDate(
   ledger: Ledger,
