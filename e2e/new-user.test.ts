@@ -51,7 +51,7 @@ async function addBillsAndIncome(driver: Driver): Promise<void> {
   await tap('Income');
   await tap('Paycheck');
   await selectDate(driver, 'First due', 'January 15, 2027');
-  await tap('Autopay');
+  await tap('Automatic');
   await tap('Save');
 
   await startBill(driver, '640');
@@ -114,13 +114,18 @@ async function addPlans(driver: Driver): Promise<void> {
   await tap('Save plan');
 }
 
-async function raiseStreamingPrice({ tap, enterText }: Driver): Promise<void> {
+async function raiseStreamingPrice({
+  tap,
+  enterText,
+  waitForText,
+}: Driver): Promise<void> {
   await tap('Streaming');
   await tap('Edit');
   await enterText('Amount', '17.99');
   await tap('Applies from');
   await tap(/^Wed, Mar 24$/);
   await tap('Save');
+  await waitForText('Up $2.00');
   await tap('Back');
 }
 

@@ -53,7 +53,7 @@ export const ENTRY_EDITOR_SCENES: Scene[] = [
   {
     name: 'editor-saved-bill',
     options: { url: '/bills', data: 'sample' },
-    async run({ tap, enterText, scrollBy, capture }) {
+    async run({ tap, enterText, scrollBy, waitForText, capture }) {
       await tap('Electricity');
       await tap(/^Dec \d+, 2026/);
       await tap('Edit');
@@ -69,6 +69,11 @@ export const ENTRY_EDITOR_SCENES: Scene[] = [
       await capture('new-amount');
       await tap('Applies from');
       await capture('applies-from');
+      await tap(/^Mon, Mar 8$/);
+      await tap('Save');
+      await scrollBy(5000);
+      await waitForText('Price history');
+      await capture('price-history');
     },
   },
 ];

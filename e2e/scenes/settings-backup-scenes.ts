@@ -33,7 +33,7 @@ export const BACKUP_SCENES: Scene[] = [
       await tap('Delete all data');
       await capture('delete-confirmation');
 
-      await reloadAt('/settings/restore?writes=slow');
+      await reloadAt('/settings/restore?writes=hang');
       await pickFile('Choose a file', 'backup.jsonl', backup);
       await tap('Restore this backup');
       await tap('Restore');

@@ -59,7 +59,7 @@ export const IMPORT_SCENES: Scene[] = [
       await waitForText(/^Added$/);
       await capture('find-bills');
 
-      await reloadAt('/import?writes=slow');
+      await reloadAt('/import?writes=hang');
       await pickFile(
         'Choose a file',
         'gym.csv',

@@ -7,7 +7,9 @@ import { Chip, ChipRow } from '../../components/chip';
 import { useFormatAmount } from '../../components/use-format-amount';
 import { useFormatter } from '../../components/use-formatter';
 import { COMMON_ENTRIES, type CommonEntry } from '../../lib/common-entries';
+import { UNCATEGORIZED_ID } from '../../lib/default-categories';
 import { createCadenceInput } from '../../lib/forms/cadence-input';
+import type { Kind } from '../../lib/records';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useEntrySuggestion } from '../../queries/entry-suggestion';
 import { spacing } from '../../theme';
@@ -65,6 +67,19 @@ function CommonEntryChips(): ReactElement {
   );
 }
 
+/** A typed "Gym" gets the category of the Gym chip, unless the history suggests one. */
+function selectCategoryId(
+  suggestedId: string,
+  name: string,
+  kind: Kind,
+): string {
+  if (suggestedId !== UNCATEGORIZED_ID) return suggestedId;
+  const commonEntry = COMMON_ENTRIES[kind].find(
+    (entry) => entry.name.toLowerCase() === name.trim().toLowerCase(),
+  );
+  return commonEntry?.categoryId ?? suggestedId;
+}
+
 /** Under the name: common bills while it is blank, then the last amount with that name. It also fills a category that the person has not chosen. */
 export function NameSuggestions(): ReactElement | null {
   const { control, setValue } = useEntryFormContext();
@@ -75,8 +90,12 @@ export function NameSuggestions(): ReactElement | null {
   const suggestion = useEntrySuggestion(name, kind);
   const formatAmount = useFormatAmount();
   const { formatAmountInput } = useFormatter();
+  const { getCategory } = useCategoryIndex();
 
-  const suggestedCategoryId = isCategoryChosen ? null : suggestion?.categoryId;
+  const suggestedCategoryId =
+    suggestion && !isCategoryChosen
+      ? getCategory(selectCategoryId(suggestion.categoryId, name, kind)).id
+      : null;
   useEffect(() => {
     if (suggestedCategoryId)
       setValue('categoryId', suggestedCategoryId, AS_EDIT);

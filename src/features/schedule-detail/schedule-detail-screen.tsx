@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
 import { QueryContent } from '../../components/query-content';
 import { Screen } from '../../components/screen';
-import type { Schedule } from '../../lib/records';
 import { useScheduleWithPayments } from '../../queries/schedule-with-payments';
+import { getScheduleNoun } from '../entries/entry-labels';
 import { ScheduleContent } from './schedule-content';
 import { ScheduleMenuButton } from './schedule-menu-button';
 import { ScheduleNotFound } from './schedule-not-found';
 
 /** A longer name does not fit between the header's buttons on the smallest phone. */
 const MAX_HEADER_NAME_LENGTH = 20;
-
-function getTypeLabel({ type, kind }: Schedule): string {
-  if (type === 'installment') return 'Plan';
-  return kind === 'income' ? 'Income' : 'Bill';
-}
 
 export function ScheduleDetailScreen({
   scheduleId,
@@ -27,7 +22,9 @@ export function ScheduleDetailScreen({
 
   return (
     <Screen
-      title={ledger && isNameLong ? getTypeLabel(ledger.schedule) : name}
+      title={
+        ledger && isNameLong ? `Your ${getScheduleNoun(ledger.schedule)}` : name
+      }
       headerRight={ledger && <ScheduleMenuButton ledger={ledger} />}
       isScrollable={false}
     >

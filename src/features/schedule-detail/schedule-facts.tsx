@@ -19,6 +19,7 @@ import type { Ledger } from '../../lib/schedules/ledger';
 import { formatAnnualRate, getTotalInterest } from '../../lib/schedules/loans';
 import { useCategoryIndex } from '../../queries/category-index';
 import { useLocale } from '../../stores/device-store';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 import { describeDaysBefore } from '../reminders/reminder-options';
 
 function LoanRows({ ledger }: { ledger: Ledger }): ReactElement {
@@ -97,7 +98,11 @@ export function ScheduleFacts({ ledger }: { ledger: Ledger }): ReactElement {
           />
         )}
         {schedule.autopayStartDate !== null && (
-          <ListRow icon={RefreshCw} label="Autopay" value="On" />
+          <ListRow
+            icon={RefreshCw}
+            label={LABELS_BY_KIND[schedule.kind].autopay}
+            value="On"
+          />
         )}
         {note !== '' && (
           <ListRow icon={TextAlignStart} label="Note" value={note} />

@@ -8,6 +8,7 @@ import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { MIN_DATE } from '../../lib/local-date';
 import { isOneOff } from '../../lib/schedules/descriptions';
 import type { Ledger } from '../../lib/schedules/ledger';
+import { findPendingPause } from '../../lib/schedules/pauses';
 import {
   findNextUnpaidOccurrence,
   getScheduleProgress,
@@ -71,6 +72,8 @@ function OpenEndedHero({ ledger }: HeroProps): ReactElement {
 
   const { schedule, payments } = ledger;
   const verb = LABELS_BY_KIND[schedule.kind].unpaid.toLowerCase();
+  const yearlyLabel =
+    schedule.kind === 'income' ? 'Yearly income' : 'Yearly cost';
   const day = next.date === today ? 'today' : formatDate(next.date, today);
   return (
     <HeroCard
@@ -90,7 +93,9 @@ function OpenEndedHero({ ledger }: HeroProps): ReactElement {
         </Stat>
         <Stat
           isOnHero
-          label={schedule.kind === 'income' ? 'Yearly income' : 'Yearly cost'}
+          label={
+            findPendingPause(schedule, today) ? 'Next 12 months' : yearlyLabel
+          }
         >
           <HeroAmount
             ledger={ledger}

@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { SwitchRow } from '../../components/switch';
 import type { Kind } from '../../lib/records';
+import { LABELS_BY_KIND } from '../entries/entry-labels';
 
 const EXPLANATIONS: Record<Kind, string> = {
   expense: 'Marked paid on each due date',
@@ -23,7 +24,7 @@ export function AutopayField({
   return (
     <SwitchRow
       icon={RefreshCw}
-      label="Autopay"
+      label={LABELS_BY_KIND[kind].autopay}
       subtitle={value ? EXPLANATIONS[kind] : undefined}
       isOn={value}
       onChange={onChange}

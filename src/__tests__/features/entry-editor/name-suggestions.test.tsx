@@ -42,6 +42,13 @@ it('takes the category of an earlier entry with the same name', async () => {
   expect(getButton('Category, Food › Eating out')).toBeOnTheScreen();
 });
 
+it('takes the category of a common bill whose name is typed', async () => {
+  await openEditor();
+  await enterText('Name', 'gym');
+
+  expect(getButton('Category, Health › Fitness')).toBeOnTheScreen();
+});
+
 it('drops the suggested category when the name no longer matches', async () => {
   await openEditor();
   await enterText('Name', 'Café Nero');
