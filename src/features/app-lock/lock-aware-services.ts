@@ -47,7 +47,9 @@ export function createLockAwareFiles(files: Files, store: AppLockStore): Files {
   }
 
   return {
-    ...files,
+    backups: files.backups,
+    pickFile: () => files.pickFile(),
+    clearTemporaryFiles: () => files.clearTemporaryFiles(),
     shareFile: (request) =>
       files.shareFile({ ...request, chunks: endAfterUnlock(request.chunks) }),
   };
