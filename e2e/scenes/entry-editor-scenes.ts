@@ -71,8 +71,8 @@ export const ENTRY_EDITOR_SCENES: Scene[] = [
       await capture('applies-from');
       await tap(/^Mon, Mar 8$/);
       await tap('Save');
-      await scrollBy(5000);
       await waitForText('Price history');
+      await scrollBy(5000);
       await capture('price-history');
     },
   },

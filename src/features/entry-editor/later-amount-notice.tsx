@@ -34,6 +34,7 @@ export function LaterAmountNotice(edit: BillEdit): ReactElement | null {
     <ListGroup>
       <ListRow
         icon={Tag}
+        isTrailingWide
         label={`Then ${amount}`}
         subtitle={
           isReplaced

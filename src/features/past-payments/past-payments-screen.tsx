@@ -8,10 +8,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, type ScrollViewProps } from 'react-native';
+import { Keyboard, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { closeScreen } from '../../components/close-screen';
-import { useContentInsets } from '../../components/content-insets';
+import {
+  contentColumnStyle,
+  useContentInsets,
+} from '../../components/content-insets';
 import { EmptyState } from '../../components/empty-state';
 import { StickyFooter } from '../../components/form-screen';
 import { getGroupPosition, GroupedItem } from '../../components/list-group';
@@ -52,24 +55,29 @@ function PastPaymentsForm({ ledger }: { ledger: Ledger }): ReactElement {
 
   return (
     <FooterHeightContext value={footerHeight}>
-      <FlashList
-        ref={listRef}
-        data={occurrences}
-        keyExtractor={({ occurrenceDate }) => occurrenceDate}
-        renderItem={({ item, index }) => (
-          <GroupedItem position={getGroupPosition(index, occurrences.length)}>
-            <PastPaymentRow occurrence={item} store={store} />
-          </GroupedItem>
-        )}
-        ListHeaderComponent={
-          <PastPaymentsHeader ledger={ledger} batch={batch} store={store} />
-        }
-        renderScrollComponent={RowScrollView}
-        // A focused input that scrolled away would be recycled for another date.
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ ...contentInsets, paddingBottom: spacing.lg }}
-      />
+      <View style={[contentColumnStyle, styles.list]}>
+        <FlashList
+          ref={listRef}
+          data={occurrences}
+          keyExtractor={({ occurrenceDate }) => occurrenceDate}
+          renderItem={({ item, index }) => (
+            <GroupedItem position={getGroupPosition(index, occurrences.length)}>
+              <PastPaymentRow occurrence={item} store={store} />
+            </GroupedItem>
+          )}
+          ListHeaderComponent={
+            <PastPaymentsHeader ledger={ledger} batch={batch} store={store} />
+          }
+          renderScrollComponent={RowScrollView}
+          // A focused input that scrolled away would be recycled for another date.
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            ...contentInsets,
+            paddingBottom: spacing.lg,
+          }}
+        />
+      </View>
       <StickyFooter
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
@@ -122,3 +130,8 @@ export function PastPaymentsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The list's content has the screen margin.
+  list: { flex: 1, paddingHorizontal: 0 },
+});

@@ -23,6 +23,7 @@ export function DownPaymentField({
     <ListRow
       icon={HandCoins}
       label="Down payment"
+      isTrailingWide
       error={error}
       trailing={
         <InlineAmountInput
@@ -50,6 +51,7 @@ export function AnnualRateField(): ReactElement {
     <ListRow
       icon={Percent}
       label="Yearly rate, %"
+      isTrailingWide
       error={error}
       trailing={
         <Input
