@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   column: { flex: 1, alignItems: 'center' },
-  bar: { width: '100%', maxWidth: 56, minHeight: 3, borderRadius: 6 },
+  bar: { width: '100%', maxWidth: 32, minHeight: 3, borderRadius: 6 },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-between',
