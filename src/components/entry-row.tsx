@@ -153,7 +153,9 @@ export function EntryRow({
     isNarrow && !isStacked ? (
       <View style={styles.body}>
         <View style={[styles.inlineBody, styles.alignTop]}>
-          <View style={styles.inlineTexts}>{titleText}</View>
+          <View style={[styles.inlineTexts, styles.narrowTitle]}>
+            {titleText}
+          </View>
           {amountText}
         </View>
         {subtitleText}
@@ -240,6 +242,7 @@ const styles = StyleSheet.create({
   },
   alignTop: { alignItems: 'flex-start' },
   inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
+  narrowTitle: { flexBasis: 72 },
   amount: { maxWidth: '100%' },
   dimmed: { opacity: 0.45 },
   struckThrough: { textDecorationLine: 'line-through' },

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
-import { useContentInsets } from './content-insets';
+import { contentColumnStyle, useContentInsets } from './content-insets';
 import { IconButton } from './icon-button';
 import { ScrollerContext, useScroller } from './scroll-into-view';
 import { FontScaleLimitContext, HEADER_FONT_SCALE, Text } from './text';
@@ -67,18 +67,20 @@ export function PickerModal({
             <View style={styles.headerRight}>{headerRight}</View>
           </View>
         </FontScaleLimitContext>
-        {isScrollable ? (
-          <ScrollView
-            {...scroller.scrollProps}
-            automaticallyAdjustKeyboardInsets
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[contentInsets, styles.content]}
-          >
-            <ScrollerContext value={scroller}>{children}</ScrollerContext>
-          </ScrollView>
-        ) : (
-          children
-        )}
+        <View style={[contentColumnStyle, styles.body]}>
+          {isScrollable ? (
+            <ScrollView
+              {...scroller.scrollProps}
+              automaticallyAdjustKeyboardInsets
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[contentInsets, styles.content]}
+            >
+              <ScrollerContext value={scroller}>{children}</ScrollerContext>
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
       </SafeAreaView>
     </Modal>
   );
@@ -94,5 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   headerRight: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },
+  // The scrolling child supplies the margin.
+  body: { flex: 1, paddingHorizontal: 0 },
   content: { gap: spacing.md },
 });

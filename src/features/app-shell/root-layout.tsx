@@ -2,6 +2,7 @@ import { DefaultTheme, type Theme, ThemeProvider } from 'expo-router';
 import { type ReactElement, useContext, useMemo } from 'react';
 import { ToastHost } from '../../components/toast-host';
 import { useTheme } from '../../components/use-theme';
+import { useCategoryIndex } from '../../queries/category-index';
 import { AppLockGate } from '../app-lock/app-lock-gate';
 import { PresentationContext } from './presentation';
 import { RootStack } from './root-stack';
@@ -27,6 +28,12 @@ function useNavigationTheme(): Theme {
   );
 }
 
+/** Keeps the categories cached. Placed before the navigator, it reads them first, so no row renders with the defaults. */
+function CategoryPreloader(): null {
+  useCategoryIndex();
+  return null;
+}
+
 export function RootLayout(): ReactElement {
   const { WindowContainer } = useContext(PresentationContext);
   const navigationTheme = useNavigationTheme();
@@ -36,6 +43,7 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={navigationTheme}>
       <WindowContainer>
         <AppLockGate toastHost={<ToastHost />}>
+          <CategoryPreloader />
           <RootStack />
           <RootSubscribers />
         </AppLockGate>

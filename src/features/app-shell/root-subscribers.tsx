@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useCategoryIndex } from '../../queries/category-index';
 import { useAutopay } from '../autopay/use-autopay';
 import { useNotificationResponses } from '../reminders/use-notification-responses';
 import { useSystemPublisher } from '../reminders/use-system-publisher';
@@ -14,8 +13,7 @@ import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
 export function RootSubscribers(): ReactNode {
   useTemporaryFileCleanup();
   useSyncNotices();
-  // Keeps the categories cached, so that no row first renders with the defaults.
-  useCategoryIndex();
+
   useAutopay();
   useSystemPublisher();
   useNotificationResponses();

@@ -86,7 +86,9 @@ function describeState(
   if (!isUnpaid(occurrence)) {
     return joinLabels([state === 'paid' ? labels.paid : 'Skipped', dayLabel]);
   }
-  if (schedule.kind === 'income') return joinLabels([dayLabel, labels.unpaid]);
+  // "Automatic" follows for income that autopay records, and all three labels would not fit one line.
+  if (schedule.kind === 'income' && !isCoveredByAutopay(occurrence))
+    return joinLabels([dayLabel, labels.unpaid]);
   if (state === 'due') return dayLabel || labels.unpaid;
   if (countDaysBetween(date, today) <= MAX_OVERDUE_DAY_COUNT) {
     return formatter.formatDueStatus(date, today);

@@ -28,6 +28,10 @@ it.each([
     'Rent, Tomorrow · Autopay, $40.00',
   ],
   [
+    { startDate: '2027-01-11', autopayStartDate: TODAY, kind: 'income' },
+    'Rent, Tomorrow · Automatic, +$40.00',
+  ],
+  [
     { startDate: '2027-01-09', autopayStartDate: TODAY },
     'Rent, 1 day overdue, $40.00',
   ],
