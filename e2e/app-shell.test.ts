@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createDriver } from './support/driver';
 import { runInPreview } from './support/open-preview';
 
 const TAB_NAMES = ['Timeline', 'Insights', 'Search', 'Settings', 'Overview'];
@@ -32,4 +33,17 @@ test('returns to Overview from an unknown link', () =>
 test('asks for an update when the database is from a newer version', () =>
   runInPreview({ database: 'newer' }, async (page) => {
     await page.getByRole('heading', { name: 'Update Dueline' }).waitFor();
+  }));
+
+test('takes a tap while a toast shows', () =>
+  runInPreview({ url: '/quick-entry' }, async (page) => {
+    const { tap, enterText, waitForText } = createDriver(page);
+    await enterText('Amount', '5');
+    await tap('Save');
+    await waitForText('Undo');
+
+    // `force` skips the wait for the tab to receive events, which would outlast the toast.
+    await page.getByRole('tab', { name: 'Search' }).click({ force: true });
+
+    await waitForText('Find a bill or payment by');
   }));

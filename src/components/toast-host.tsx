@@ -98,6 +98,8 @@ export function ToastHost(): ReactElement | null {
   return (
     <WindowOverlay key={toast.id}>
       <KeyboardStickyView
+        // An animated view's style is inline in the preview, where `box-none` has no effect.
+        pointerEvents="box-none"
         offset={{ opened: tabBarOffset }}
         style={[styles.container, { top }]}
       >
@@ -119,7 +121,6 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
   // It shrinks above a tall sheet, so that the toast stays in the window.
   spacer: { flexShrink: 1, pointerEvents: 'none' },
