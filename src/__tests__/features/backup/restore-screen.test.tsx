@@ -69,7 +69,10 @@ describe('with sync off', () => {
     ['This backup is incomplete', (text) => text.slice(0, -20)],
     ['Not a Dueline backup', () => 'Date,Name,Amount\n'],
     ['This backup is damaged', (text) => text.replace('8420', '"x"')],
-    ['Update Dueline first', (text) => text.replace(':1,', ':999,')],
+    [
+      'Update Dueline first',
+      (text) => text.replace(/"version":\d+/, '"version":999'),
+    ],
     ['This file is too large', (text) => text, MAX_BACKUP_BYTE_COUNT + 1],
   ])('says "%s"', async (...[title, alterText, byteCount]) => {
     await chooseFile(alterText(backupText), byteCount);
