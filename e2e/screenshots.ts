@@ -62,17 +62,20 @@ async function captureScreenshots(): Promise<void> {
     deviceScaleFactor: Number(values.scale),
   };
   for (const scene of listScenes(positionals)) {
-    for (const deviceName of values.device) {
-      try {
-        await captureScene(scene, deviceName, options);
-        console.log(`Captured ${scene.name} at ${deviceName}`);
-      } catch (error) {
-        console.error(
-          `Scene "${scene.name}" failed at ${deviceName}: ${error}`,
-        );
-        process.exitCode = 1;
-      }
-    }
+    // A scene mostly waits for the page, so its sizes run together.
+    await Promise.all(
+      values.device.map(async (deviceName) => {
+        try {
+          await captureScene(scene, deviceName, options);
+          console.log(`Captured ${scene.name} at ${deviceName}`);
+        } catch (error) {
+          console.error(
+            `Scene "${scene.name}" failed at ${deviceName}: ${error}`,
+          );
+          process.exitCode = 1;
+        }
+      }),
+    );
   }
   server.stop();
 }

@@ -35,7 +35,7 @@ export const PLAN_EDITOR_SCENES: Scene[] = [
   {
     name: 'editor-past-payments',
     options: { url: '/edit/entry?date=2026-07-08' },
-    async run({ tap, enterText, reloadAt, capture }) {
+    async run({ page, tap, enterText, reloadAt, waitForText, capture }) {
       await enterText('Amount', '96');
       await tap('Electricity');
       await tap('Save');
@@ -46,6 +46,15 @@ export const PLAN_EDITOR_SCENES: Scene[] = [
       await enterText('Amount for Sep 8, 2026', '0');
       await tap('Add 6 payments');
       await capture('invalid');
+
+      const url = page.url();
+      await enterText('Amount for Sep 8, 2026', '96');
+      await tap('Jan 8, 2027');
+      await tap('Add 7 payments');
+      await waitForText('7 payments added');
+      await reloadAt(url);
+      await waitForText('All caught up');
+      await capture('caught-up');
       await reloadAt('/edit/past-payments');
       await capture('not-found');
     },

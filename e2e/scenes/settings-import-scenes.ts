@@ -70,4 +70,16 @@ export const IMPORT_SCENES: Scene[] = [
       await capture('importing');
     },
   },
+  {
+    name: 'settings-find-no-bills',
+    options: { url: '/quick-entry' },
+    async run({ capture, enterText, reloadAt, tap, waitForText }) {
+      await enterText('Amount', '4');
+      await tap('Save');
+      await waitForText('Undo');
+      await reloadAt('/find-bills');
+      await waitForText('No regular payments found');
+      await capture('empty');
+    },
+  },
 ];
