@@ -28,7 +28,7 @@ module.exports = {
   collectCoverageFrom: ['{app,src}/**/*.{ts,tsx}', '!src/__tests__/**'],
   coverageReporters: ['text-summary'],
   coverageThreshold: {
-    global: { statements: 95.5, branches: 92, functions: 93, lines: 96 },
+    global: { statements: 96, branches: 92.3, functions: 93.5, lines: 96.5 },
   },
   projects: [
     {
