@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeScreen } from '../../src/components/close-screen';
+import { contentColumnStyle } from '../../src/components/content-insets';
 import { useTheme } from '../../src/components/use-theme';
-import { radii, sizes } from '../../src/theme';
+import { radii } from '../../src/theme';
 
 /** A `formSheet` fills the page in a browser, while a transparent modal keeps the previous screen visible. */
 export const previewSheetOptions: NativeStackNavigationOptions = {
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
-    maxWidth: sizes.maxContentWidth,
+    maxWidth: contentColumnStyle.maxWidth,
     flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: radii.hero,
