@@ -1,6 +1,5 @@
 // This import comes first: it removes the preview's parameters from the URL before the router reads it.
 import { previewOptions } from './preview/preview-options';
-
 import '@expo/metro-runtime';
 import { registerApp } from '../src/register-app';
 import { createPreview } from './preview/create-preview';

@@ -7,7 +7,6 @@ import { fonts, radii, sizes, spacing } from '../theme';
 import { Icon, type IconComponent } from './icon';
 import { Input } from './input';
 import { ListRow, type ListRowProps } from './list-row';
-
 import { Touchable } from './touchable';
 import { useFontScale } from './use-font-scale';
 import { useTheme } from './use-theme';

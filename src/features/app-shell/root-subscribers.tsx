@@ -13,7 +13,6 @@ import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
 export function RootSubscribers(): ReactNode {
   useTemporaryFileCleanup();
   useSyncNotices();
-
   useAutopay();
   useSystemPublisher();
   useNotificationResponses();
