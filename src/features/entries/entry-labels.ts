@@ -2,7 +2,11 @@ import type { Formatter } from '../../lib/formatting';
 import { countDaysBetween, type LocalDate } from '../../lib/local-date';
 import type { Kind, Schedule } from '../../lib/records';
 import { isOneOff } from '../../lib/schedules/descriptions';
-import { isUnpaid, type Occurrence } from '../../lib/schedules/occurrences';
+import {
+  hasAutopay,
+  isUnpaid,
+  type Occurrence,
+} from '../../lib/schedules/occurrences';
 
 /** Income is expected and received, never due or paid. */
 export const LABELS_BY_KIND = {
@@ -61,12 +65,7 @@ export function describePosition({
 
 /** True when autopay will record `occurrence` on its date. */
 export function isCoveredByAutopay(occurrence: Occurrence): boolean {
-  const { autopayStartDate } = occurrence.schedule;
-  return (
-    autopayStartDate !== null &&
-    occurrence.state === 'due' &&
-    occurrence.date >= autopayStartDate
-  );
+  return occurrence.state === 'due' && hasAutopay(occurrence);
 }
 
 type DescriptionOptions = {
